@@ -1,0 +1,53 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+
+import { radius, spacing } from '../constants/theme';
+import { Button } from './Button';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+import { useAppTheme } from './useAppTheme';
+
+/** The backdrop, Android's back button and VoiceOver's escape gesture all call `onDismiss`. */
+export function Dialog({ isVisible, title, message, actions = [], onDismiss, children }) {
+  const { colors } = useAppTheme();
+  useAnnouncement(isVisible && title);
+
+  if (!isVisible) {
+    return null;
+  }
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <View role="dialog" aria-modal aria-label={title} style={styles.viewport}>
+          <PaperDialog
+            visible
+            onDismiss={onDismiss}
+            style={[styles.dialog, { backgroundColor: colors.surface }]}
+          >
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <Text variant="heading" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              {message ? <Text color="textSecondary">{message}</Text> : null}
+              {children}
+              <View style={styles.actions}>
+                {actions.map((action) => (
+                  <Button key={action.label} {...action} />
+                ))}
+              </View>
+            </ScrollView>
+          </PaperDialog>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1 },
+  dialog: { maxHeight: '92%', marginHorizontal: spacing.lg, borderRadius: radius.card },
+  // Paper's Dialog adds the top margin.
+  content: { gap: spacing.md, paddingHorizontal: 20, paddingBottom: spacing.lg },
+  actions: { gap: spacing.sm, paddingTop: spacing.xs },
+});

@@ -1,0 +1,15 @@
+import { Linking } from 'react-native';
+
+import { Notice } from './Notice';
+
+/** Explains a denied permission, and opens the app's page in the system settings. */
+export function PermissionHint({ message }) {
+  return (
+    <Notice
+      isAlert
+      icon="lock"
+      message={message}
+      action={{ label: 'Open Settings', onPress: () => Linking.openSettings() }}
+    />
+  );
+}
