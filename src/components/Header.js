@@ -9,7 +9,12 @@ export function Header({ title, onBack, right }) {
   return (
     <Row gap={spacing.md} style={styles.header}>
       {onBack ? (
-        <IconButton variant="surface" icon="arrow-back" aria-label="Back" onPress={() => onBack()} />
+        <IconButton
+          variant="surface"
+          icon="arrow-back"
+          aria-label="Back"
+          onPress={() => onBack()}
+        />
       ) : null}
       <Text variant="heading" role="heading" numberOfLines={2} style={styles.title}>
         {title}

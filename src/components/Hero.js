@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
 import { Circle } from './Circle';
@@ -6,14 +6,22 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAppTheme } from './useAppTheme';
 
-/** The opening of a screen without a header. The default `icon` is Backsoon's mark. */
-export function Hero({ icon = 'night-shelter', title, message }) {
+const BRAND_MARK = require('../../assets/brand-mark.png');
+const MARK_SIZE = 44;
+
+/** The opening of a screen without a header. Without `icon` it shows Backsoon's mark. */
+export function Hero({ icon, title, message }) {
   const { colors, tones, shadow } = useAppTheme();
+  const markColor = tones.pink.foreground;
 
   return (
     <View style={styles.hero}>
       <Circle size={84} color={colors.surface} style={{ boxShadow: shadow }}>
-        <Icon name={icon} size={44} color={tones.pink.foreground} />
+        {icon ? (
+          <Icon name={icon} size={MARK_SIZE} color={markColor} />
+        ) : (
+          <Image source={BRAND_MARK} tintColor={markColor} style={styles.mark} />
+        )}
       </Circle>
       <Text variant="title" role="heading" align="center">
         {title}
@@ -24,5 +32,11 @@ export function Hero({ icon = 'night-shelter', title, message }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  mark: { width: MARK_SIZE, height: MARK_SIZE },
+  hero: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
 });
