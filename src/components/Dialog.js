@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '../constants/theme';
 import { Button } from './Button';
@@ -8,9 +10,14 @@ import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useAppTheme } from './useAppTheme';
 
+const VERTICAL_MARGIN = 56;
+
 /** The backdrop, Android's back button and VoiceOver's escape gesture all call `onDismiss`. */
 export function Dialog({ isVisible, title, message, actions = [], onDismiss, children }) {
   const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const [viewportHeight, setViewportHeight] = useState(null);
+  const maxHeight = viewportHeight && viewportHeight - insets.top - insets.bottom - VERTICAL_MARGIN;
   useAnnouncement(isVisible && title);
 
   if (!isVisible) {
@@ -19,13 +26,23 @@ export function Dialog({ isVisible, title, message, actions = [], onDismiss, chi
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <View role="dialog" aria-modal aria-label={title} style={styles.viewport}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+          style={styles.viewport}
+        >
           <PaperDialog
             visible
             onDismiss={onDismiss}
             style={[styles.dialog, { backgroundColor: colors.surface }]}
           >
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              style={{ maxHeight }}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               <Text variant="heading" role="heading" aria-level={2}>
                 {title}
               </Text>
@@ -46,7 +63,7 @@ export function Dialog({ isVisible, title, message, actions = [], onDismiss, chi
 
 const styles = StyleSheet.create({
   viewport: { flex: 1 },
-  dialog: { maxHeight: '92%', marginHorizontal: spacing.lg, borderRadius: radius.card },
+  dialog: { marginHorizontal: spacing.lg, borderRadius: radius.card },
   // Paper's Dialog adds the top margin.
   content: { gap: spacing.md, paddingHorizontal: 20, paddingBottom: spacing.lg },
   actions: { gap: spacing.sm, paddingTop: spacing.xs },
