@@ -1,0 +1,5 @@
+import { FormTextField } from './FormTextField';
+
+export function FormPhoneField(props) {
+  return <FormTextField inputMode="tel" autoComplete="off" {...props} />;
+}

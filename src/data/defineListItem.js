@@ -1,0 +1,12 @@
+import { unwrapField } from './inputSchemas';
+import { createFormSchema } from './recordForm';
+
+/** Completes the descriptor of an item in a record's sub-list, such as a pet's vaccine. */
+export function defineListItem(generatedField, descriptor) {
+  const itemSchema = unwrapField(generatedField).element;
+  return {
+    ...descriptor,
+    hasId: 'id' in itemSchema.shape,
+    formSchema: createFormSchema(itemSchema, descriptor.fields),
+  };
+}

@@ -1,0 +1,26 @@
+import { createFormSchema } from './recordForm';
+
+/**
+ * Completes a resource descriptor with `fields` (all groups' fields, in form order) and
+ * `formSchema`.
+ *
+ * - `key`: the resource's property in the guide. `path`: its REST path.
+ * - `bodySchema`: the generated request schema, which holds the limits.
+ * - `groups`: the editor's cards. A field has a `name`, a `label` and a `type` from fieldTypes.js.
+ * - `trackedFields`: what the completion ring counts, most useful first. Each name maps to the
+ *   words that complete "Add …".
+ * - `mergeGroups`: fields that merge as one value when two devices edit a record.
+ * - `extendFormSchema(schema)`: rules that involve several fields.
+ */
+export function defineResource({ extendFormSchema = (schema) => schema, ...descriptor }) {
+  const fields = descriptor.groups.flatMap((group) => group.fields);
+  return {
+    isSingleton: false,
+    nameField: 'name',
+    trackedFields: {},
+    mergeGroups: [],
+    ...descriptor,
+    fields,
+    formSchema: extendFormSchema(createFormSchema(descriptor.bodySchema, fields)),
+  };
+}
