@@ -1,5 +1,5 @@
 import { unwrapField } from './inputSchemas';
-import { createFormSchema } from './recordForm';
+import { createFormSchema, toFormValues } from './recordForm';
 
 /** Completes the descriptor of an item in a record's sub-list, such as a pet's vaccine. */
 export function defineListItem(generatedField, descriptor) {
@@ -7,6 +7,7 @@ export function defineListItem(generatedField, descriptor) {
   return {
     ...descriptor,
     hasId: 'id' in itemSchema.shape,
+    toFormValues: (item) => toFormValues(descriptor.fields, item),
     formSchema: createFormSchema(itemSchema, descriptor.fields),
   };
 }

@@ -1,8 +1,8 @@
-import { createFormSchema } from './recordForm';
+import { createFormSchema, toFormValues } from './recordForm';
 
 /**
- * Completes a resource descriptor with `fields` (all groups' fields, in form order) and
- * `formSchema`.
+ * Completes a resource descriptor with `fields` (all groups' fields, in form order),
+ * `formSchema` and `toFormValues(record)`.
  *
  * - `key`: the resource's property in the guide. `path`: its REST path.
  * - `bodySchema`: the generated request schema, which holds the limits.
@@ -21,6 +21,7 @@ export function defineResource({ extendFormSchema = (schema) => schema, ...descr
     mergeGroups: [],
     ...descriptor,
     fields,
+    toFormValues: (record) => toFormValues(fields, record),
     formSchema: extendFormSchema(createFormSchema(descriptor.bodySchema, fields)),
   };
 }

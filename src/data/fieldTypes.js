@@ -1,4 +1,4 @@
-import { formatCalendarDate } from '../utils/calendarDate';
+import { formatCalendarDate } from '../utils/time';
 import { parseMoney } from '../utils/money';
 import { isBlank, joinDetails, NONE_TEXT } from '../utils/text';
 import { formatWeight } from '../utils/weight';
@@ -59,7 +59,7 @@ export const fieldTypes = {
     toFormValue: (value) => value?.toFixed(2) ?? '',
   },
   weight: { ...number, format: (value, record) => formatWeight(value, record.weightUnit) },
-  date: { ...selection, format: formatCalendarDate },
+  date: { ...selection, format: (value) => value && formatCalendarDate(value) },
   choice: {
     ...selection,
     format: (value, record, field) => field.options.find((option) => option.value === value)?.label,

@@ -37,3 +37,9 @@ export function describeField(resource, fieldName, record) {
   const text = fieldTypes[field.type].format(record[field.name], record, field);
   return { label: field.label, text: text || 'Not filled in' };
 }
+
+/** Describes each field of the partial record `values`, with one entry for a merge group. */
+export function describeValues(resource, values) {
+  const descriptions = Object.keys(values).map((name) => describeField(resource, name, values));
+  return [...new Map(descriptions.map((entry) => [entry.label, entry])).values()];
+}

@@ -1,5 +1,5 @@
 import { createChildBody, createChildBodyMedicinesMax } from '../../api/generated/schemas';
-import { formatAge } from '../../utils/calendarDate';
+import { formatAge } from '../../utils/age';
 import { isNone, joinDetails } from '../../utils/text';
 import { formatWeight, isPlausibleWeight } from '../../utils/weight';
 import { defineResource } from '../defineResource';
@@ -133,7 +133,7 @@ export const children = defineResource({
   groups: [aboutGroup, healthGroup, routineGroup],
   describe: (child) =>
     joinDetails([formatAge(child.birthDate), formatWeight(child.weight, child.weightUnit)]),
-  getDefaults: ({ profile }) => ({ weightUnit: profile.currency === 'USD' ? 'lb' : 'kg' }),
+  getDefaults: ({ region }) => ({ weightUnit: region.weightUnit }),
   extendFormSchema: (schema) =>
     schema
       .refine((values) => isPlausibleWeight(values.weight, values.weightUnit), WEIGHT_RULE)

@@ -27,7 +27,7 @@ export const emergencyContacts = defineResource({
     },
   ],
   describe: (contact) => joinDetails([contact.relationship, contact.phone]),
-  getDefaults: (guide) => ({
+  getDefaults: ({ guide }) => ({
     order: Math.max(-1, ...guide.emergencyContacts.map((contact) => contact.order ?? 0)) + 1,
   }),
 });

@@ -1,5 +1,5 @@
 import { createPetBody, createPetBodyVaccinesMax } from '../../api/generated/schemas';
-import { formatCalendarDate } from '../../utils/calendarDate';
+import { formatCalendarDate } from '../../utils/time';
 import { isNone } from '../../utils/text';
 import { defineListItem } from '../defineListItem';
 import { defineResource } from '../defineResource';
@@ -13,7 +13,7 @@ import {
 const vaccine = defineListItem(createPetBody.shape.vaccines, {
   noun: 'vaccine',
   addLabel: 'Add a vaccine',
-  describe: (item) => formatCalendarDate(item.date),
+  describe: (item) => item.date && formatCalendarDate(item.date),
   fields: [
     { ...createNameField('Rabies', 'Enter the vaccine’s name.'), label: 'Vaccine name' },
     { name: 'date', label: 'Date given', type: 'date' },
