@@ -69,9 +69,9 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    // Playwright's fixture callback is named `use`, which is not React's hook.
+    // A Playwright fixture must destructure its first argument, and its `use` is not React's.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
   {
     files: ['server/**/*.js'],

@@ -1444,6 +1444,11 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Plan' } }
         isCheckoutAvailable: { type: boolean }
+      example:
+        items:
+          - { id: yearly, interval: year, price: 29.99, currency: USD }
+          - { id: monthly, interval: month, price: 3.99, currency: USD }
+        isCheckoutAvailable: false
 
     CheckoutRequest:
       type: object
@@ -1456,6 +1461,8 @@ components:
       required: [url]
       properties:
         url: { type: string }
+      example:
+        url: https://pay.example.com/checkout?plan=yearly
 
     BillingEvent:
       type: object
@@ -1897,6 +1904,30 @@ components:
         liveSessionId: { type: string, format: uuid, nullable: true }
         lastOpenedAt: { type: string, format: date-time, nullable: true }
         createdAt: { type: string, format: date-time }
+      example:
+        id: 5c2d9e74-81a6-4f0b-b3d7-0a9e4c6f1d02
+        url: https://backsoon.example.com/c/ExampleToken0123456789
+        token: ExampleToken0123456789
+        status: active
+        childIds: [0b7f6c1e-3d52-4a39-9c41-5e8a2f6d7b01]
+        petIds: []
+        sections: [safety]
+        durationHours: null
+        expiresAt: null
+        hasPin: false
+        failedPinCount: 0
+        lockedUntil: null
+        lockoutCount: 0
+        sitterId: null
+        parentLocation: Luca's Trattoria
+        venuePhone: (202) 555-0119
+        expectedReturn: null
+        note: ''
+        careAddress: ''
+        careEpiPenLocation: ''
+        liveSessionId: 9a41e0c8-6b27-4d95-8f13-7c5b3e2a9d03
+        lastOpenedAt: '2027-01-09T22:02:00Z'
+        createdAt: '2027-01-09T21:45:00Z'
 
     ShareLinkList:
       type: object
@@ -1920,6 +1951,8 @@ components:
         html:
           type: string
           description: A complete page that needs no further request.
+      example:
+        html: <!doctype html><html lang="en"><title>Care card</title><p>An example card.</p></html>
 
     CareSessionState:
       type: string
@@ -2004,6 +2037,31 @@ components:
         currency: { type: string }
         pay: { type: number, format: double, nullable: true }
         isPaid: { type: boolean }
+      example:
+        id: 9a41e0c8-6b27-4d95-8f13-7c5b3e2a9d03
+        shareLinkId: 5c2d9e74-81a6-4f0b-b3d7-0a9e4c6f1d02
+        state: live
+        startedAt: '2027-01-09T21:45:00Z'
+        endedAt: null
+        openedAt: '2027-01-09T22:02:00Z'
+        subjects: [{ id: 0b7f6c1e-3d52-4a39-9c41-5e8a2f6d7b01, kind: child, name: Leo }]
+        sitterId: null
+        sitterName: Maya
+        checkInName: Maya
+        checkedInAt: '2027-01-09T22:03:00Z'
+        allergiesConfirmedAt: '2027-01-09T22:03:00Z'
+        parentLocation: Luca's Trattoria
+        venuePhone: (202) 555-0119
+        expectedReturn: null
+        note: ''
+        entryCount: 1
+        lastEntry: null
+        workedMinutes: 195
+        correctedMinutes: null
+        hourlyRate: null
+        currency: USD
+        pay: null
+        isPaid: false
 
     CareSessionUpdate:
       description: An omitted field keeps its value.
@@ -2019,6 +2077,9 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/CareSession' } }
         nextCursor: { type: string, nullable: true }
+      example:
+        items: []
+        nextCursor: null
 
     LogEntryType:
       type: string
@@ -2069,6 +2130,22 @@ components:
           description: Strictly increasing within a session, in whole milliseconds.
         retractedAt: { type: string, format: date-time, nullable: true }
         acknowledgedAt: { type: string, format: date-time, nullable: true }
+      example:
+        id: d3e85b19-2c70-4e64-a8f2-1b6d9c0e7a04
+        sessionId: 9a41e0c8-6b27-4d95-8f13-7c5b3e2a9d03
+        type: nap
+        text: Out after one song
+        author: sitter
+        childIds: [0b7f6c1e-3d52-4a39-9c41-5e8a2f6d7b01]
+        petIds: []
+        subjects: [{ id: 0b7f6c1e-3d52-4a39-9c41-5e8a2f6d7b01, kind: child, name: Leo }]
+        dose: null
+        isIncident: false
+        occurredAt: '2027-01-09T23:38:00Z'
+        createdAt: '2027-01-09T23:38:00Z'
+        updatedAt: '2027-01-09T23:38:00Z'
+        retractedAt: null
+        acknowledgedAt: null
 
     LogEntryList:
       type: object
@@ -2160,6 +2237,17 @@ components:
         givenAt: { type: string, format: date-time }
         flag: { $ref: '#/components/schemas/DoseFlag' }
         retractedAt: { type: string, format: date-time, nullable: true }
+      example:
+        id: e6097c3b-54d1-4a82-9b6e-8f1d0a4c2b06
+        childId: 0b7f6c1e-3d52-4a39-9c41-5e8a2f6d7b01
+        medicineId: 71f4a6d2-9e38-4b5c-8d07-3a2c5f8b6e05
+        medicineName: Children's ibuprofen
+        amount: 5 mL
+        isRescue: false
+        author: parent
+        givenAt: '2027-01-09T23:15:00Z'
+        flag: none
+        retractedAt: null
 
     DoseStatus:
       description: Present for each listed medicine that has a dose, across all links and sessions.
@@ -2185,6 +2273,11 @@ components:
         unacknowledgedIncidents: { type: array, items: { $ref: '#/components/schemas/LogEntry' } }
         doseStatuses: { type: array, items: { $ref: '#/components/schemas/DoseStatus' } }
         serverTime: { type: string, format: date-time }
+      example:
+        liveSessions: []
+        unacknowledgedIncidents: []
+        doseStatuses: []
+        serverTime: '2027-01-09T23:42:00Z'
 
     RefetchHint:
       type: object
@@ -2229,3 +2322,18 @@ components:
       required: [weeks]
       properties:
         weeks: { type: array, items: { $ref: '#/components/schemas/TimesheetWeek' } }
+      example:
+        weeks:
+          - weekStart: '2027-01-04'
+            currency: USD
+            workedMinutes: 195
+            pay: 58.5
+            unpaidPay: 58.5
+            sessions:
+              - id: 9a41e0c8-6b27-4d95-8f13-7c5b3e2a9d03
+                startedAt: '2027-01-09T22:03:00Z'
+                endedAt: '2027-01-10T01:18:00Z'
+                workedMinutes: 195
+                hourlyRate: 18
+                pay: 58.5
+                isPaid: false

@@ -1,0 +1,3 @@
+import { buildDevServer } from '../../dev/scripts/devServer';
+
+export default buildDevServer;
