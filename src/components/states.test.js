@@ -1,0 +1,97 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Linking } from 'react-native';
+
+import { renderThemed } from '../../dev/testing/renderThemed';
+import { ConfirmDialog, ErrorBoundary, PermissionHint, QueryState, Text, Toast } from '.';
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('QueryState', () => {
+  function renderQueryState(query) {
+    renderThemed(<QueryState query={query}>{(name) => <Text>{name}</Text>}</QueryState>);
+  }
+
+  test('shows a skeleton while loading', () => {
+    renderQueryState({});
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  test.each([{ isError: true }, { isPaused: true }])('offers Retry for %p', (status) => {
+    const refetch = jest.fn();
+    renderQueryState({ ...status, refetch });
+
+    fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(refetch).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps showing cached data after a failed refetch', () => {
+    renderQueryState({ data: 'Leo', isError: true });
+
+    expect(screen.getByText('Leo')).toBeOnTheScreen();
+  });
+});
+
+test('the Android back button cancels a dialog and stays on the screen', async () => {
+  const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+  const handleCancel = jest.fn();
+  renderThemed(
+    <ConfirmDialog isVisible title="Delete Leo?" confirmLabel="Delete" onCancel={handleCancel} />,
+  );
+  await screen.findByText('Delete Leo?');
+
+  const [, handleBackPress] = addListenerSpy.mock.lastCall;
+  const isHandled = await act(async () => handleBackPress());
+
+  expect(isHandled).toBe(true);
+  expect(handleCancel).toHaveBeenCalledTimes(1);
+});
+
+test('a toast is announced', () => {
+  renderThemed(<Toast toast={{ id: 1, message: 'Link copied' }} onDismiss={jest.fn()} />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Link copied');
+});
+
+test('a permission hint opens the system settings', () => {
+  renderThemed(<PermissionHint message="Backsoon can’t see your photos." />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
+
+  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+describe('ErrorBoundary', () => {
+  const renderError = new Error('render failed');
+
+  function renderFailingChild() {
+    // React logs every error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const Child = jest.fn(() => {
+      throw renderError;
+    });
+    const handleError = jest.fn();
+    renderThemed(
+      <ErrorBoundary onError={handleError}>
+        <Child />
+      </ErrorBoundary>,
+    );
+    return { Child, handleError };
+  }
+
+  test('reports the error', () => {
+    const { handleError } = renderFailingChild();
+
+    expect(handleError).toHaveBeenCalledWith(renderError);
+  });
+
+  test('offers a way back into the app', () => {
+    const { Child } = renderFailingChild();
+    Child.mockImplementation(() => <Text>Your care guide</Text>);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Back to Backsoon' }));
+
+    expect(screen.getByText('Your care guide')).toBeOnTheScreen();
+  });
+});
