@@ -6,7 +6,6 @@ export function defineListItem(generatedField, descriptor) {
   const itemSchema = unwrapField(generatedField).element;
   return {
     ...descriptor,
-    hasId: 'id' in itemSchema.shape,
     toFormValues: (item) => toFormValues(descriptor.fields, item),
     formSchema: createFormSchema(itemSchema, descriptor.fields),
   };

@@ -11,6 +11,11 @@ import { createFormSchema, toFormValues } from './recordForm';
  *   words that complete "Add …".
  * - `mergeGroups`: fields that merge as one value when two devices edit a record.
  * - `extendFormSchema(schema)`: rules that involve several fields.
+ * - `getDefaults({ guide, region })`: values for form fields that are still null.
+ * - `describe(record, guide)`, `getWarning(record)`: the lines under a record's name in a list.
+ * - `hasPhoto`, `hasInitial`: what a list shows in place of `icon`.
+ * - `isImportable`: a new record's name and phone can come from the device's contacts.
+ * - `copyableFields`: what a new record can copy from an existing one.
  */
 export function defineResource({ extendFormSchema = (schema) => schema, ...descriptor }) {
   const fields = descriptor.groups.flatMap((group) => group.fields);
@@ -19,6 +24,7 @@ export function defineResource({ extendFormSchema = (schema) => schema, ...descr
     nameField: 'name',
     trackedFields: {},
     mergeGroups: [],
+    getDefaults: () => ({}),
     ...descriptor,
     fields,
     toFormValues: (record) => toFormValues(fields, record),

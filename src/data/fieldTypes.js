@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { formatCalendarDate } from '../utils/time';
 import { parseMoney } from '../utils/money';
 import { isBlank, joinDetails, NONE_TEXT } from '../utils/text';
@@ -11,7 +13,7 @@ import {
 
 // A field type converts between a record's value, a form's value and display text:
 //   createSchema(generatedField, field): validates a form value and outputs the record value
-//   toFormValue(value, record): the inverse, which also supplies the value of an empty field
+//   toFormValue(value, record, field): the inverse, which also supplies an empty field's value
 //   format(value, record, field): display text, empty when the field is
 
 const text = {
@@ -67,10 +69,10 @@ export const fieldTypes = {
   switch: { ...selection, toFormValue: Boolean },
   // Part of the form's values, with no input of its own.
   hidden: selection,
-  // Each item is validated by its own form, built from `field.item`, before it joins the list.
+  // A sub-list whose items are described by `field.item`.
   list: {
-    ...selection,
-    toFormValue: (items) => items ?? [],
+    createSchema: (generatedField, field) => z.array(field.item.formSchema),
+    toFormValue: (items, record, field) => (items ?? []).map(field.item.toFormValues),
     format: (items, record, field) =>
       (items ?? []).map((item) => joinDetails([item.name, field.item.describe(item)])).join('\n'),
   },

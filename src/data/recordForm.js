@@ -13,9 +13,9 @@ export function createFormSchema(bodySchema, fields) {
 
 /** Converts `record`, which may be partial or empty, to a form value for each of `fields`. */
 export function toFormValues(fields, record) {
-  const entries = fields.map(({ name, type }) => [
-    name,
-    fieldTypes[type].toFormValue(record[name], record),
+  const entries = fields.map((field) => [
+    field.name,
+    fieldTypes[field.type].toFormValue(record[field.name], record, field),
   ]);
   return Object.fromEntries(entries);
 }

@@ -7,18 +7,16 @@ export function useValidatedForm(schema, defaultValues) {
 }
 
 /**
- * Shows the `fields` of a server refusal beside their inputs and focuses the first one. An error
- * at a nested path, such as `vaccines.0.name`, is shown on its top-level field. Returns whether
- * the form has any of the fields.
+ * Shows the `fields` of a server refusal beside their inputs and focuses the first one. Returns
+ * whether the form has any of the fields.
  */
 export function showFieldErrors(form, fields) {
-  const formValues = form.getValues();
-  const errors = Object.entries(fields ?? {})
-    .map(([path, message]) => ({ name: path.split('.')[0], message }))
-    .filter(({ name }) => name in formValues);
+  const errors = Object.entries(fields ?? {}).filter(
+    ([path]) => form.getValues(path) !== undefined,
+  );
 
-  errors.forEach(({ name, message }, index) => {
-    form.setError(name, { type: 'server', message }, { shouldFocus: index === 0 });
+  errors.forEach(([path, message], index) => {
+    form.setError(path, { type: 'server', message }, { shouldFocus: index === 0 });
   });
   return errors.length > 0;
 }

@@ -1,6 +1,6 @@
 import { createChildBody, createChildBodyMedicinesMax } from '../../api/generated/schemas';
 import { formatAge } from '../../utils/age';
-import { isNone, joinDetails } from '../../utils/text';
+import { isBlank, isNone, joinDetails } from '../../utils/text';
 import { formatWeight, isPlausibleWeight } from '../../utils/weight';
 import { defineResource } from '../defineResource';
 import {
@@ -101,11 +101,11 @@ export const children = defineResource({
   tone: 'pink',
   bodySchema: createChildBody,
   hasPhoto: true,
-  linkField: 'childIds',
   mergeGroups: [
     ['allergies', 'hasNoKnownAllergies'],
     ['weight', 'weightUnit'],
   ],
+  copyMessage: 'Same pediatrician, insurance and routine as a sibling?',
   // Allergies, conditions and medicines are never copied: they belong to one child.
   copyableFields: [
     'pediatricianName',
@@ -133,6 +133,7 @@ export const children = defineResource({
   groups: [aboutGroup, healthGroup, routineGroup],
   describe: (child) =>
     joinDetails([formatAge(child.birthDate), formatWeight(child.weight, child.weightUnit)]),
+  getWarning: ({ allergies }) => !isBlank(allergies) && `Allergies: ${allergies}`,
   getDefaults: ({ region }) => ({ weightUnit: region.weightUnit }),
   extendFormSchema: (schema) =>
     schema

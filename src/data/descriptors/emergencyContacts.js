@@ -13,6 +13,7 @@ export const emergencyContacts = defineResource({
   icon: 'contact-phone',
   tone: 'orange',
   bodySchema: createEmergencyContactBody,
+  hasInitial: true,
   isImportable: true,
   groups: [
     {

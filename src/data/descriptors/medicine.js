@@ -9,6 +9,7 @@ export const medicine = defineListItem(createChildBody.shape.medicines, {
   note: 'Copy this from the label or your doctor. Backsoon never works out a dose.',
   describe: describeMedicine,
   fields: [
+    { name: 'id', type: 'hidden' },
     {
       ...createNameField('Children’s ibuprofen', 'Enter the medicine’s name.'),
       label: 'Medicine name',

@@ -31,7 +31,6 @@ export const pets = defineResource({
   icon: 'pets',
   tone: 'purple',
   bodySchema: createPetBody,
-  linkField: 'petIds',
   trackedFields: {
     name: 'name',
     behaviorWarnings: 'warnings',

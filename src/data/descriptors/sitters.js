@@ -14,6 +14,7 @@ export const sitters = defineResource({
   icon: 'people',
   tone: 'green',
   bodySchema: createSitterBody,
+  hasInitial: true,
   isImportable: true,
   groups: [
     {
