@@ -1,0 +1,3 @@
+package api
+
+func registerAccountRoutes(*Router, *handlers) {}

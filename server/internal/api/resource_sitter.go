@@ -1,0 +1,32 @@
+package api
+
+import (
+	"backsoon/server/internal/api/contract"
+	"backsoon/server/internal/model"
+)
+
+func applySitterInput(input contract.SitterInput, sitter *model.Sitter) error {
+	sitter.Name = input.Name
+	sitter.Phone = valueOrZero(input.Phone)
+	sitter.Relationship = valueOrZero(input.Relationship)
+	sitter.Notes = valueOrZero(input.Notes)
+	return sitter.SetHourlyRate(fromNullable(input.HourlyRate))
+}
+
+func encodeSitter(sitter model.Sitter) contract.Sitter {
+	var hourlyRate *float64
+	if sitter.HourlyRateMinorUnits != nil {
+		hourlyRate = new(model.ConvertToMajorUnits(*sitter.HourlyRateMinorUnits))
+	}
+	return contract.Sitter{
+		ID:           sitter.ID,
+		Version:      sitter.Version,
+		CreatedAt:    sitter.CreatedAt,
+		UpdatedAt:    sitter.UpdatedAt,
+		Name:         sitter.Name,
+		Phone:        &sitter.Phone,
+		Relationship: &sitter.Relationship,
+		Notes:        &sitter.Notes,
+		HourlyRate:   toNullable(hourlyRate),
+	}
+}
