@@ -1,9 +1,10 @@
-// Draws Backsoon's mark and renders every image in assets/. Run it with `node dev/renderIcons.js`.
+// Draws Backsoon's mark and renders every image in assets/.
+// Run it with `node dev/scripts/renderIcons.js`.
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
-const which = require('which');
+const { findChromium } = require('./findChromium');
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'assets');
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets');
 const BRAND_COLOR = '#C23553';
 
 // All shapes use a 100 by 100 canvas: a house, and an arrow that circles back around a heart.
@@ -58,7 +59,7 @@ const IMAGES = [
 
 async function renderIcons() {
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+    executablePath: findChromium(),
   });
   const page = await browser.newPage();
   for (const { name, size, shapes } of IMAGES) {

@@ -1,0 +1,5 @@
+export const homeTabRoutes = [];
+
+export const sittersTabRoutes = [];
+
+export const guideRoutes = [];
