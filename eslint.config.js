@@ -20,7 +20,9 @@ const ALLOWED_IMPORTS = {
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) => ({
   target: `./src/${directory}`,
   from: './src',
-  except: [directory, 'constants', 'utils', ...allowedDirectories].map((name) => `./${name}`),
+  except: [...new Set([directory, 'constants', 'utils', ...allowedDirectories])].map(
+    (name) => `./${name}`,
+  ),
 }));
 
 const RELEASE_FILES = ['index.js', 'App.js', 'src/**/*.js'];

@@ -1,0 +1,24 @@
+import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } from 'expo-crypto';
+
+import { decodeBase64 } from '../../utils/base64';
+
+/** AES-256-GCM with a random nonce. Keys and ciphertexts are base64 strings. */
+export const cipher = {
+  async generateKey() {
+    const key = await AESEncryptionKey.generate();
+    return key.encoded('base64');
+  },
+
+  async encrypt(plaintext, encodedKey) {
+    const key = await AESEncryptionKey.import(encodedKey, 'base64');
+    const sealedData = await aesEncryptAsync(new TextEncoder().encode(plaintext), key);
+    return sealedData.combined('base64');
+  },
+
+  async decrypt(ciphertext, encodedKey) {
+    const key = await AESEncryptionKey.import(encodedKey, 'base64');
+    // Android's fromCombined takes only bytes.
+    const sealedData = AESSealedData.fromCombined(decodeBase64(ciphertext));
+    return new TextDecoder().decode(await aesDecryptAsync(sealedData, key));
+  },
+};

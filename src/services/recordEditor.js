@@ -1,0 +1,77 @@
+import { createTaskQueue } from '../utils/createTaskQueue';
+import { hasFields, pickChangedFields, pickFields } from '../utils/merge';
+import { findRecord } from './outbox/guideRecords';
+
+/** The start of the name of every draft of one record. */
+export function getDraftPrefix(resource, recordId) {
+  return `${resource.key}/${recordId}/`;
+}
+
+/**
+ * One open form. It remembers the values that the form was opened with, as the base of the merge.
+ * A draft holds only the changed fields with their base, so the others show their latest values.
+ */
+export function openRecordEditor({ outbox, drafts, createId }, resource, options) {
+  const { recordId, draftName = '', initialValues } = options;
+  const { guide } = outbox.getState();
+  // Serialized, so that a double tap on Save creates one record.
+  const enqueueTask = createTaskQueue();
+
+  let isNew = !resource.isSingleton && !recordId;
+  let savedRecord = isNew
+    ? { ...initialValues, id: createId() }
+    : (findRecord(guide, resource, recordId) ?? { id: recordId });
+
+  const getDraftName = () => getDraftPrefix(resource, isNew ? 'new' : savedRecord.id) + draftName;
+
+  function loadDraft() {
+    const storedDraft = drafts.get(getDraftName());
+    // The app can be killed after it has queued a new record and before it has removed the draft.
+    const isAlreadySaved = isNew && findRecord(guide, resource, storedDraft?.recordId);
+    return isAlreadySaved ? undefined : storedDraft;
+  }
+
+  const draft = loadDraft();
+  let baseRecord = { ...savedRecord, ...draft?.baseValues };
+
+  function saveDraft(formValues) {
+    const baseFormValues = resource.toFormValues(baseRecord);
+    const changes = pickChangedFields(baseFormValues, formValues, resource.mergeGroups);
+    if (!hasFields(changes)) {
+      return drafts.remove(getDraftName());
+    }
+    return drafts.save(getDraftName(), {
+      recordId: baseRecord.id,
+      baseValues: isNew ? {} : pickFields(baseRecord, Object.keys(changes)),
+      formValues: changes,
+    });
+  }
+
+  function discardDraft() {
+    baseRecord = savedRecord;
+    return drafts.remove(getDraftName());
+  }
+
+  async function saveValues(values) {
+    if (isNew) {
+      await outbox.createRecord(resource, { ...baseRecord, ...values });
+    } else {
+      await outbox.updateRecord(resource, baseRecord, values);
+    }
+    savedRecord = { ...baseRecord, ...pickFields(values, Object.keys(values)) };
+    const draftRemoval = discardDraft();
+    isNew = false;
+    await draftRemoval;
+  }
+
+  return {
+    recordId: savedRecord.id,
+    isNew,
+    hasRestoredDraft: draft !== undefined,
+    savedFormValues: resource.toFormValues(savedRecord),
+    initialFormValues: { ...resource.toFormValues(baseRecord), ...draft?.formValues },
+    saveDraft,
+    discardDraft,
+    save: (values) => enqueueTask(() => saveValues(values)),
+  };
+}
