@@ -1,5 +1,5 @@
 import { render } from '@testing-library/react-native';
-import App from '../../App';
+import { App } from '../../App';
 import { createTokenStore } from '../../src/services/tokenStore';
 import { createParent } from '../seed/createParent';
 import { createTestApi } from './createTestApi';
