@@ -22,6 +22,7 @@ func registerDevRoutes(app *application.Application, standIns *standin.StandIns)
 	h := devHandlers{app: app, standIns: standIns}
 	app.Router.Echo.POST("/dev/clock", h.advanceClock)
 	app.Router.Echo.POST("/dev/subscriptions", h.setSubscription)
+	app.Router.Echo.GET("/dev/mail", h.listMail)
 }
 
 func (h devHandlers) advanceClock(c *echo.Context) error {
@@ -48,13 +49,13 @@ func (h devHandlers) setSubscription(c *echo.Context) error {
 		return model.NewFieldError("status", "status must be none, trialing, active or expired")
 	}
 
-	ctx := c.Request().Context()
-	user, err := h.app.Store.GetUserByEmail(ctx, model.NormalizeEmail(input.Email))
+	err = h.app.Service.SetSubscription(c.Request().Context(), input.Email, model.SubscriptionStatus(input.Status), input.RenewsAt)
 	if err != nil {
 		return err
 	}
-	if err := h.app.Store.SetSubscription(ctx, user.ID, model.SubscriptionStatus(input.Status), input.RenewsAt); err != nil {
-		return err
-	}
 	return c.JSON(http.StatusOK, input)
+}
+
+func (h devHandlers) listMail(c *echo.Context) error {
+	return c.JSON(http.StatusOK, map[string][]standin.Mail{"items": h.standIns.Inbox.ListMail()})
 }

@@ -1,11 +1,11 @@
-// Command backsoon is the release server.
+// Command backsoon is the release server, with the commands that operate it.
 package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
-	"net"
 	"os"
 	"os/signal"
 	"syscall"
@@ -17,6 +17,35 @@ import (
 	"backsoon/server/internal/model"
 )
 
+var errUsage = errors.New(`expected one of these commands, with the settings in the environment:
+  serve                            migrate, then serve until SIGTERM or SIGINT
+  migrate                          apply pending migrations
+  grant-subscription EMAIL [DATE]  entitle an account until DATE (YYYY-MM-DD, UTC), or without end
+  end-subscription EMAIL           end an account's entitlement now
+  reencrypt                        rewrite all encrypted data under the first of ENCRYPTION_KEYS`)
+
+// invocation is what every command runs with, on a migrated database.
+type invocation struct {
+	app       *application.Application
+	settings  config.Config
+	logger    *slog.Logger
+	arguments []string
+}
+
+type command struct {
+	minimumArgumentCount int
+	maximumArgumentCount int
+	run                  func(context.Context, invocation) error
+}
+
+var commands = map[string]command{
+	"serve":              {run: serveRequests},
+	"migrate":            {run: reportMigration},
+	"grant-subscription": {minimumArgumentCount: 1, maximumArgumentCount: 2, run: grantSubscription},
+	"end-subscription":   {minimumArgumentCount: 1, maximumArgumentCount: 1, run: endSubscription},
+	"reencrypt":          {run: reencryptColumns},
+}
+
 func main() {
 	if err := runCommand(os.Args[1:]); err != nil {
 		fmt.Fprintln(os.Stderr, "backsoon:", err)
@@ -24,9 +53,14 @@ func main() {
 	}
 }
 
-func runCommand(arguments []string) error {
-	if len(arguments) != 1 || (arguments[0] != "serve" && arguments[0] != "migrate") {
-		return fmt.Errorf("usage: backsoon serve | migrate")
+func runCommand(commandLine []string) error {
+	if len(commandLine) == 0 {
+		return errUsage
+	}
+	selected, isKnown := commands[commandLine[0]]
+	arguments := commandLine[1:]
+	if !isKnown || len(arguments) < selected.minimumArgumentCount || len(arguments) > selected.maximumArgumentCount {
+		return errUsage
 	}
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
@@ -41,14 +75,5 @@ func runCommand(arguments []string) error {
 		return err
 	}
 	defer app.Close()
-	if arguments[0] == "migrate" {
-		return nil
-	}
-
-	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", settings.Port))
-	if err != nil {
-		return err
-	}
-	logger.Info("listening", "port", settings.Port)
-	return app.Run(ctx, listener)
+	return selected.run(ctx, invocation{app: app, settings: settings, logger: logger, arguments: arguments})
 }

@@ -4,6 +4,7 @@ package standin
 
 import (
 	"fmt"
+	"strconv"
 
 	"github.com/alicebob/miniredis/v2"
 )
@@ -13,6 +14,7 @@ const raisedRate = "1000000"
 // StandIns is one set of running replacements, all on loopback.
 type StandIns struct {
 	Clock       *Clock
+	Inbox       *Inbox
 	ObjectStore *ObjectStore
 	Redis       *miniredis.Miniredis
 }
@@ -28,7 +30,13 @@ func Start(objectDirectory string) (*StandIns, error) {
 		objectStore.Close()
 		return nil, fmt.Errorf("start Redis: %w", err)
 	}
-	return &StandIns{Clock: &Clock{}, ObjectStore: objectStore, Redis: redis}, nil
+	inbox, err := StartInbox()
+	if err != nil {
+		redis.Close()
+		objectStore.Close()
+		return nil, fmt.Errorf("start the inbox: %w", err)
+	}
+	return &StandIns{Clock: &Clock{}, Inbox: inbox, ObjectStore: objectStore, Redis: redis}, nil
 }
 
 // GetEnvironment returns every required setting except DATABASE_URL and BASE_URL.
@@ -43,7 +51,12 @@ func (s *StandIns) GetEnvironment() map[string]string {
 		"METRICS_PORT":    "0",
 		"REDIS_URL":       "redis://" + s.Redis.Addr(),
 		"SMTP_HOST":       "127.0.0.1",
+		"SMTP_PORT":       strconv.Itoa(s.Inbox.GetPort()),
+		"SMTP_SECURITY":   "none",
 		"SMTP_FROM":       "Backsoon <hello@backsoon.test>",
+
+		"BILLING_PLANS": `[{"id": "monthly", "interval": "month", "price": 4.99, "currency": "USD"},
+			{"id": "yearly", "interval": "year", "price": 39.99, "currency": "USD"}]`,
 
 		"S3_ENDPOINT":          objectStore.Endpoint,
 		"S3_BUCKET":            objectStore.Bucket,
@@ -60,6 +73,7 @@ func (s *StandIns) GetEnvironment() map[string]string {
 
 // Close stops the stand-ins.
 func (s *StandIns) Close() {
+	s.Inbox.Close()
 	s.Redis.Close()
 	s.ObjectStore.Close()
 }

@@ -34,7 +34,7 @@ func (h *handlers) signIn(c *echo.Context) error {
 	if err != nil {
 		return err
 	}
-	authentication, err := h.service.SignIn(c.Request().Context(), credentials.Email, credentials.Password)
+	authentication, err := h.service.SignIn(c.Request().Context(), credentials.Email, credentials.Password, c.RealIP())
 	if err != nil {
 		return err
 	}

@@ -10,14 +10,17 @@ import (
 	"strings"
 
 	"github.com/caarlos0/env/v11"
+	"golang.org/x/crypto/bcrypt"
 )
 
 const minimumSecretLength = 32
 
 // Config holds every setting of the server.
 type Config struct {
-	Port        int `env:"PORT" envDefault:"8080"`
-	MetricsPort int `env:"METRICS_PORT" envDefault:"9090"`
+	Port int `env:"PORT" envDefault:"8080"`
+	// MetricsPort is 0 to serve no metrics.
+	MetricsPort int    `env:"METRICS_PORT" envDefault:"9090"`
+	MetricsHost string `env:"METRICS_HOST" envDefault:"127.0.0.1"`
 	// BaseURL is the public origin that links are built from, without a trailing slash.
 	BaseURL string `env:"BASE_URL,notEmpty"`
 	// TrustedProxies are the networks whose X-Forwarded-For header is believed.
@@ -74,7 +77,7 @@ func (c Config) UsesHTTPS() bool {
 }
 
 func (c Config) validate() error {
-	var problems []error
+	problems := []error{c.Billing.validate(), c.Rates.validate()}
 	if !isHTTPOrigin(c.BaseURL) {
 		problems = append(problems, fmt.Errorf("BASE_URL must be an origin such as https://example.com, got %q", c.BaseURL))
 	}
@@ -83,6 +86,9 @@ func (c Config) validate() error {
 	}
 	if len(c.Secrets.HashSecret) < minimumSecretLength {
 		problems = append(problems, fmt.Errorf("HASH_SECRET must have at least %d characters", minimumSecretLength))
+	}
+	if c.Secrets.BcryptCost < bcrypt.MinCost || c.Secrets.BcryptCost > bcrypt.MaxCost {
+		problems = append(problems, fmt.Errorf("BCRYPT_COST must be from %d to %d, got %d", bcrypt.MinCost, bcrypt.MaxCost, c.Secrets.BcryptCost))
 	}
 	if c.Database.PoolSize < 1 {
 		problems = append(problems, fmt.Errorf("DATABASE_POOL_SIZE must be at least 1, got %d", c.Database.PoolSize))

@@ -55,19 +55,36 @@ func (s *Service) SignUp(ctx context.Context, email, password string) (authentic
 }
 
 // SignIn starts an AuthSession. Its answer does not reveal whether email has an account.
-func (s *Service) SignIn(ctx context.Context, email, password string) (Authentication, error) {
-	user, err := s.store.GetUserByEmail(ctx, model.NormalizeEmail(email))
+func (s *Service) SignIn(ctx context.Context, email, password, clientAddress string) (authentication Authentication, err error) {
+	email = model.NormalizeEmail(email)
+	var user model.User
+	err = s.limitFailures(ctx, func() (err error) {
+		user, err = s.findUserByCredentials(ctx, email, password)
+		return err
+	}, s.newNetworkLimit(clientAddress), s.newSignInLimit(email))
+	if err != nil {
+		return authentication, err
+	}
+	err = s.store.Transaction(ctx, func(tx *storage.Store) error {
+		if err := lockUserWithSamePassword(ctx, tx, user); err != nil {
+			return err
+		}
+		authentication, err = s.startAuthSession(ctx, tx, user)
+		return err
+	})
+	return authentication, err
+}
+
+func (s *Service) findUserByCredentials(ctx context.Context, email, password string) (model.User, error) {
+	user, err := s.store.GetUserByEmail(ctx, email)
 	if model.HasErrorCode(err, model.CodeNotFound) {
 		s.simulatePasswordCheck(password)
-		return Authentication{}, errInvalidCredentials
+		return user, errInvalidCredentials
 	}
-	if err != nil {
-		return Authentication{}, err
+	if err == nil && !isPasswordCorrect(user.PasswordHash, password) {
+		return user, errInvalidCredentials
 	}
-	if !isPasswordCorrect(user.PasswordHash, password) {
-		return Authentication{}, errInvalidCredentials
-	}
-	return s.startAuthSession(ctx, s.store, user)
+	return user, err
 }
 
 // SignOut revokes the token of the principal's device.

@@ -39,3 +39,14 @@ func (s *Store) DeleteAuthSession(ctx context.Context, userID, authSessionID uui
 	return s.db.WithContext(ctx).Where("id = ? AND user_id = ?", authSessionID, userID).
 		Delete(&model.AuthSession{}).Error
 }
+
+// DeleteOtherAuthSessions signs out every device of the user but the one with keptAuthSessionID.
+func (s *Store) DeleteOtherAuthSessions(ctx context.Context, userID, keptAuthSessionID uuid.UUID) error {
+	return s.db.WithContext(ctx).Where("user_id = ? AND id <> ?", userID, keptAuthSessionID).
+		Delete(&model.AuthSession{}).Error
+}
+
+// DeleteIdleAuthSessions deletes the sessions last used before cutoff.
+func (s *Store) DeleteIdleAuthSessions(ctx context.Context, cutoff time.Time) error {
+	return s.db.WithContext(ctx).Where("last_used_at < ?", cutoff).Delete(&model.AuthSession{}).Error
+}

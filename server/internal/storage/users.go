@@ -54,3 +54,22 @@ func (s *Store) SetSubscription(ctx context.Context, userID uuid.UUID, status mo
 	return s.db.WithContext(ctx).Model(&model.User{}).Where("id = ?", userID).
 		Updates(map[string]any{"subscription_status": status, "subscription_renews_at": renewsAt}).Error
 }
+
+// SetPasswordHash replaces the user's password.
+func (s *Store) SetPasswordHash(ctx context.Context, userID uuid.UUID, passwordHash string) error {
+	return s.db.WithContext(ctx).Model(&model.User{}).Where("id = ?", userID).Update("password_hash", passwordHash).Error
+}
+
+// SetEmail replaces the user's address, or returns ErrEmailTaken.
+func (s *Store) SetEmail(ctx context.Context, userID uuid.UUID, email string) error {
+	err := s.db.WithContext(ctx).Model(&model.User{}).Where("id = ?", userID).Update("email", email).Error
+	if isUniqueViolation(err) {
+		return ErrEmailTaken
+	}
+	return err
+}
+
+// DeleteUser deletes the user and, by cascade, every row that the user owns.
+func (s *Store) DeleteUser(ctx context.Context, userID uuid.UUID) error {
+	return s.db.WithContext(ctx).Where("id = ?", userID).Delete(&model.User{}).Error
+}
