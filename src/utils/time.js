@@ -43,6 +43,12 @@ export function formatDate(instant, { now, timeZone }) {
   return format(instant, pattern, options);
 }
 
+/** Returns "Sat, Jan 9", or both dates when `start` and `end` fall on different days. */
+export function formatDateRange(start, end, timeContext) {
+  const dates = new Set([formatDate(start, timeContext), formatDate(end, timeContext)]);
+  return [...dates].join(' – ');
+}
+
 /** Returns "today", "yesterday", "tomorrow" or the date. */
 export function formatDay(instant, timeContext) {
   return RELATIVE_DAY_NAMES[getDayOffset(instant, timeContext)] ?? formatDate(instant, timeContext);

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import { ActionDialog } from '../../components/ActionDialog';
+import { useUpdateCareSession } from '../../hooks/useCareSessions';
+import { SitterChips } from '../share/SitterChips';
+
+export function NameSitterDialog({ session, sitters, onClose }) {
+  const { mutateAsync: updateSession } = useUpdateCareSession(session.id);
+  const [sitterId, setSitterId] = useState(session.sitterId);
+
+  async function handleConfirm() {
+    await updateSession({ sitterId });
+    onClose();
+  }
+
+  return (
+    <ActionDialog
+      title={session.state === 'live' ? 'Who is sitting?' : 'Who was sitting?'}
+      message={
+        sitters.length > 0
+          ? 'The hours go on their timesheet, at their current rate.'
+          : 'Add your sitter in the Sitters tab first, to keep track of hours and pay.'
+      }
+      confirmLabel="Save"
+      onConfirm={handleConfirm}
+      onCancel={onClose}
+    >
+      <SitterChips
+        sitters={sitters}
+        sitterId={sitterId}
+        emptyLabel="Someone else"
+        onChange={setSitterId}
+      />
+    </ActionDialog>
+  );
+}

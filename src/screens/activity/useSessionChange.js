@@ -1,0 +1,13 @@
+import { useToast } from '../../context/ToastContext';
+import { useUpdateCareSession } from '../../hooks/useCareSessions';
+
+/** A one-tap update of a session. `pendingUpdate` lets its control move before the response. */
+export function useSessionChange(sessionId) {
+  const { showError } = useToast();
+  const { mutate, isPending, variables } = useUpdateCareSession(sessionId);
+
+  function changeSession(update) {
+    mutate(update, { onError: (error) => showError(error, () => changeSession(update)) });
+  }
+  return { changeSession, pendingUpdate: isPending ? variables : undefined };
+}

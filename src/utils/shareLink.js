@@ -1,0 +1,105 @@
+import { isAfter, isBefore, subMinutes } from 'date-fns';
+
+import { EXPIRY_REMINDER_MINUTES } from '../constants/sharing';
+import { joinNames } from './text';
+import { formatCountdown, formatTimestamp } from './time';
+
+/** A cached link can have expired since the server reported it as active. */
+export function getLinkStatus(link, now) {
+  const hasExpired = link.expiresAt !== null && !isBefore(now, link.expiresAt);
+  return link.status === 'active' && hasExpired ? 'expired' : link.status;
+}
+
+export function isLinkActive(link, now) {
+  return getLinkStatus(link, now) === 'active';
+}
+
+export function isLinkLocked(link, now) {
+  return link.lockedUntil !== null && isBefore(now, link.lockedUntil);
+}
+
+/** Returns the guide's children and pets, each with the link field that lists its id. */
+export function listSubjects(guide) {
+  return [
+    ...guide.children.map((record) => ({ record, idsField: 'childIds' })),
+    ...guide.pets.map((record) => ({ record, idsField: 'petIds' })),
+  ];
+}
+
+/** `selection` is a link or the composer's values. */
+export function isSubjectIncluded(subject, selection) {
+  return selection[subject.idsField].includes(subject.record.id);
+}
+
+export function getIncludedNames(selection, guide) {
+  return listSubjects(guide)
+    .filter((subject) => isSubjectIncluded(subject, selection))
+    .map((subject) => subject.record.name);
+}
+
+export function getExcludedNames(selection, guide) {
+  return listSubjects(guide)
+    .filter((subject) => !isSubjectIncluded(subject, selection))
+    .map((subject) => subject.record.name);
+}
+
+export function findSitter(guide, sitterId) {
+  return guide.sitters.find((sitter) => sitter.id === sitterId);
+}
+
+/** Returns "Maya’s link", "Link for Leo and Ava" or "House link". */
+export function getLinkTitle(link, guide) {
+  const sitter = findSitter(guide, link.sitterId);
+  if (sitter) {
+    return `${sitter.name}’s link`;
+  }
+  const names = getIncludedNames(link, guide);
+  return names.length > 0 ? `Link for ${joinNames(names)}` : 'House link';
+}
+
+export function describeTimeLeft(link, timeContext) {
+  return link.expiresAt ? formatCountdown(link.expiresAt, timeContext) : 'Permanent';
+}
+
+export function describeLastOpen(link, timeContext) {
+  return link.lastOpenedAt
+    ? `Opened ${formatTimestamp(link.lastOpenedAt, timeContext)}`
+    : 'Not opened yet';
+}
+
+/** Names no child: a message can be read on a lock screen, or sent to the wrong number. */
+export function createShareMessage(link, sitter) {
+  const greeting = sitter ? `Hi ${sitter.name}!` : 'Hi!';
+  const pinNotice = link.hasPin ? ' I’ll give you the PIN separately.' : '';
+  return `${greeting} Here’s everything you need while I’m out.${pinNotice}\n${link.url}`;
+}
+
+/** Returns one reminder for each temporary link with a live session. */
+export function listExpiryReminders(links, guide) {
+  return links
+    .filter((link) => link.status === 'active' && link.expiresAt && link.liveSessionId)
+    .map((link) => ({
+      id: link.id,
+      date: subMinutes(link.expiresAt, EXPIRY_REMINDER_MINUTES),
+      title: `${getLinkTitle(link, guide)} ends in ${EXPIRY_REMINDER_MINUTES} minutes`,
+      body: 'Running late? Open Backsoon to keep it working.',
+    }));
+}
+
+/**
+ * Returns the first child or pet that was created after an active link and is missing from it,
+ * with those links, or null. Records that are not on the server yet have no `createdAt`.
+ */
+export function findUnsharedSubject({ guide, links, answeredIds, now }) {
+  const activeLinks = links.filter((link) => isLinkActive(link, now));
+  const candidates = listSubjects(guide)
+    .filter(({ record }) => record.createdAt && !answeredIds.includes(record.id))
+    .map((subject) => ({
+      subject,
+      links: activeLinks.filter(
+        (link) =>
+          isAfter(subject.record.createdAt, link.createdAt) && !isSubjectIncluded(subject, link),
+      ),
+    }));
+  return candidates.find((candidate) => candidate.links.length > 0) ?? null;
+}
