@@ -1,7 +1,7 @@
 // \p{Cf} covers the invisible direction marks that contacts apps put around a copied number.
 const SEPARATORS = /[\s\p{Pd}\p{Cf}\u2212.()[\]]/gu;
 const DIAL_STRING = /^\+?\d*$/;
-const EXTENSION = /\d\W*(ext|extension|x)\W*\d+\W*$/i;
+const EXTENSION = /\d,?(x|ext|extension|#)\d+$/i;
 
 const PHONE_RULE = { subject: 'A phone number', minimumDigits: 7, maximumDigits: 15 };
 const SERVICE_NUMBER_RULE = { subject: 'This number', minimumDigits: 2, maximumDigits: 15 };
@@ -37,5 +37,9 @@ export function getServiceNumberError(text) {
 
 /** Returns the digits and leading + of `text`, or '' when it is not a valid phone number. */
 export function getDialString(text) {
-  return !text || getPhoneError(text) ? '' : text.replace(SEPARATORS, '');
+  if (!text || getPhoneError(text)) {
+    return '';
+  }
+  // In "+44 (0)20 …" the trunk prefix is not dialed after the country code.
+  return (text.includes('+') ? text.replace('(0)', '') : text).replace(SEPARATORS, '');
 }

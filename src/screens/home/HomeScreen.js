@@ -1,0 +1,49 @@
+import { QueryState, Screen, TabHeader } from '../../components';
+import { sections, summarizeSection } from '../../data/sections';
+import { useGuide } from '../../hooks/useGuide';
+import { getGreeting } from '../../utils/greeting';
+import { SectionTile, SectionTileSkeleton } from './SectionTile';
+import { StartPrompt } from './StartPrompt';
+import { TileGrid } from './TileGrid';
+
+function HomeHeader() {
+  return <TabHeader eyebrow={getGreeting(new Date())} title="Your care guide" />;
+}
+
+function HomeSkeleton() {
+  return (
+    <TileGrid role="progressbar" aria-label="Loading">
+      {sections.map((section) => (
+        <SectionTileSkeleton key={section.key} />
+      ))}
+    </TileGrid>
+  );
+}
+
+function GuideOverview({ guide }) {
+  const summaries = sections.map((section) => ({ section, ...summarizeSection(section, guide) }));
+  const [homeSummary] = summaries;
+
+  return (
+    <>
+      {homeSummary.percent === 0 && <StartPrompt />}
+      <TileGrid>
+        {summaries.map((summary, index) => (
+          <SectionTile key={summary.section.key} index={index} {...summary} />
+        ))}
+      </TileGrid>
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const guideQuery = useGuide();
+
+  return (
+    <Screen header={<HomeHeader />} onRefresh={guideQuery.refetch}>
+      <QueryState query={guideQuery} skeleton={<HomeSkeleton />}>
+        {(guide) => <GuideOverview guide={guide} />}
+      </QueryState>
+    </Screen>
+  );
+}

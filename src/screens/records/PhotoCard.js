@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, Button, Card, Dialog, PermissionHint, Row, Text } from '../../components';
+import { getAvatarTone, spacing } from '../../constants/theme';
+import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../context/ToastContext';
+import { useChildPhotoActions, useChildPhotoSource } from '../../hooks/useChildPhoto';
+
+const AVATAR_SIZE = 64;
+
+/** A saved record's photo changes at once. A new record's waits in `unsavedPhotoUri` for Save. */
+export function PhotoCard({
+  form,
+  resource,
+  record,
+  guide,
+  unsavedPhotoUri,
+  onUnsavedPhotoChange,
+}) {
+  const { pickPhoto } = useServices();
+  const { showError } = useToast();
+  const { setPhoto, removePhoto } = useChildPhotoActions();
+  const savedPhotoSource = useChildPhotoSource(record);
+  const name = useWatch({ control: form.control, name: 'name' }).trim();
+  const [isDenied, setIsDenied] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const records = guide[resource.key];
+  const hasPhoto = Boolean(unsavedPhotoUri ?? record?.photoUrl);
+
+  async function choosePhoto() {
+    const { status, uri } = await pickPhoto();
+    setIsDenied(status === 'denied');
+    if (status === 'picked') {
+      await (record ? setPhoto(record.id, uri) : onUnsavedPhotoChange(uri));
+    }
+  }
+
+  async function clearPhoto() {
+    await (record ? removePhoto(record.id) : onUnsavedPhotoChange(null));
+  }
+
+  function runAction(action) {
+    setIsMenuOpen(false);
+    action().catch(showError);
+  }
+
+  return (
+    <Card>
+      <Row isWrapping>
+        <Row gap={spacing.md} style={styles.identity}>
+          <Avatar
+            name={name || '?'}
+            source={unsavedPhotoUri ? { uri: unsavedPhotoUri } : savedPhotoSource}
+            tone={getAvatarTone(record ? Math.max(records.indexOf(record), 0) : records.length)}
+            size={AVATAR_SIZE}
+          />
+          <View style={styles.texts}>
+            <Text variant="heading" numberOfLines={2}>
+              {name || `New ${resource.noun}`}
+            </Text>
+            {record && resource.describe(record) ? (
+              <Text variant="detail">{resource.describe(record)}</Text>
+            ) : null}
+          </View>
+        </Row>
+        <Button
+          variant="text"
+          label={hasPhoto ? 'Edit photo' : 'Add photo'}
+          onPress={() => (hasPhoto ? setIsMenuOpen(true) : runAction(choosePhoto))}
+        />
+      </Row>
+      {isDenied && (
+        <PermissionHint message="Backsoon can’t see your photos. To add one, allow access in Settings." />
+      )}
+      <Dialog
+        isVisible={isMenuOpen}
+        title={name ? `${name}’s photo` : 'Photo'}
+        onDismiss={() => setIsMenuOpen(false)}
+        actions={[
+          { label: 'Choose another photo', onPress: () => runAction(choosePhoto) },
+          { label: 'Remove photo', variant: 'dangerText', onPress: () => runAction(clearPhoto) },
+          { label: 'Cancel', variant: 'text', onPress: () => setIsMenuOpen(false) },
+        ]}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexGrow: 1, flexBasis: 180 },
+  texts: { flex: 1 },
+});

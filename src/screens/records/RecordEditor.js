@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { Header, Screen } from '../../components';
+import { getRecordName } from '../../data/resources';
+import { useChildPhotoActions } from '../../hooks/useChildPhoto';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { CopyFromCard } from './CopyFromCard';
+import { DeleteRecordButton } from './DeleteRecordButton';
+import { DraftNotice } from './DraftNotice';
+import { FieldGroupCard } from './FieldGroupCard';
+import { ImportContactButton } from './ImportContactButton';
+import { PhotoCard } from './PhotoCard';
+import { RefusalNotice } from './RefusalNotice';
+import { SubmitButton } from './SubmitButton';
+import { SyncBadge } from './SyncBadge';
+
+/** Adds or edits a record of any resource. `record` is undefined when adding. */
+export function RecordEditor({ guide, resource, record, preset, title, focusField }) {
+  const navigation = useNavigation();
+  const { setPhoto } = useChildPhotoActions();
+  // A new record has nowhere to upload a photo until it is saved.
+  const [unsavedPhotoUri, setUnsavedPhotoUri] = useState(null);
+  const isNew = !record;
+  const existingId = resource.isSingleton ? undefined : record?.id;
+  const { form, recordId, hasRestoredDraft, discardDraft, submit } = useRecordForm({
+    resource,
+    recordId: existingId,
+    guide,
+    initialValues: preset,
+    draftName: preset && Object.values(preset).join(),
+  });
+
+  useEffect(() => {
+    if (focusField) {
+      form.setFocus(focusField);
+    }
+  }, [focusField, form]);
+
+  async function finishSaving() {
+    if (unsavedPhotoUri) {
+      await setPhoto(recordId, unsavedPhotoUri);
+    }
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={isNew ? (title ?? resource.addLabel) : getRecordName(resource, record)}
+          onBack={navigation.goBack}
+          right={!isNew && <SyncBadge resourceKey={resource.key} recordId={existingId} />}
+        />
+      }
+      footer={<SubmitButton form={form} label="Save" onPress={() => submit(finishSaving)} />}
+    >
+      {!isNew && <RefusalNotice form={form} resourceKey={resource.key} recordId={existingId} />}
+      {hasRestoredDraft && <DraftNotice onDiscard={discardDraft} />}
+      {resource.hasPhoto && (
+        <PhotoCard
+          form={form}
+          resource={resource}
+          record={record}
+          guide={guide}
+          unsavedPhotoUri={unsavedPhotoUri}
+          onUnsavedPhotoChange={setUnsavedPhotoUri}
+        />
+      )}
+      {isNew && resource.isImportable && <ImportContactButton form={form} />}
+      {isNew && resource.copyableFields && (
+        <CopyFromCard
+          form={form}
+          resource={resource}
+          records={guide[resource.key].filter((other) => other.id !== recordId)}
+        />
+      )}
+      {resource.groups.map((group, index) => (
+        <FieldGroupCard key={index} form={form} resource={resource} group={group} />
+      ))}
+      {existingId ? (
+        <DeleteRecordButton
+          resource={resource}
+          record={record}
+          onDeleted={() => navigation.goBack()}
+        />
+      ) : null}
+    </Screen>
+  );
+}
