@@ -2024,7 +2024,8 @@ components:
         expectedReturn: { type: string, format: date-time, nullable: true }
         note: { type: string }
         entryCount: { type: integer }
-        lastEntry: { nullable: true, allOf: [{ $ref: '#/components/schemas/LogEntry' }] }
+        lastEntry:
+          { type: object, nullable: true, allOf: [{ $ref: '#/components/schemas/LogEntry' }] }
         workedMinutes:
           type: integer
           description: '`correctedMinutes`, else from check-in (or the first open) to the end. 0 if never opened.'
@@ -2118,7 +2119,7 @@ components:
         childIds: { type: array, maxItems: 200, items: { type: string, format: uuid } }
         petIds: { type: array, maxItems: 200, items: { type: string, format: uuid } }
         subjects: { type: array, items: { $ref: '#/components/schemas/Subject' } }
-        dose: { nullable: true, allOf: [{ $ref: '#/components/schemas/Dose' }] }
+        dose: { type: object, nullable: true, allOf: [{ $ref: '#/components/schemas/Dose' }] }
         isIncident:
           type: boolean
           description: True for an incident and for a rescue dose.
