@@ -1,13 +1,17 @@
 import { QueryState, Screen, TabHeader } from '../../components';
 import { sections, summarizeSection } from '../../data/sections';
 import { useGuide } from '../../hooks/useGuide';
+import { useTimeContext } from '../../hooks/useTimeContext';
 import { getGreeting } from '../../utils/greeting';
+import { LiveSessionCards } from '../activity/LiveSessionCards';
+import { ShareShortcut } from '../share/ShareShortcut';
 import { SectionTile, SectionTileSkeleton } from './SectionTile';
 import { StartPrompt } from './StartPrompt';
 import { TileGrid } from './TileGrid';
 
 function HomeHeader() {
-  return <TabHeader eyebrow={getGreeting(new Date())} title="Your care guide" />;
+  const { now } = useTimeContext();
+  return <TabHeader eyebrow={getGreeting(new Date(now))} title="Your care guide" />;
 }
 
 function HomeSkeleton() {
@@ -26,12 +30,14 @@ function GuideOverview({ guide }) {
 
   return (
     <>
+      <LiveSessionCards />
       {homeSummary.percent === 0 && <StartPrompt />}
       <TileGrid>
         {summaries.map((summary, index) => (
           <SectionTile key={summary.section.key} index={index} {...summary} />
         ))}
       </TileGrid>
+      {summaries.some(({ percent }) => percent > 0) && <ShareShortcut />}
     </>
   );
 }

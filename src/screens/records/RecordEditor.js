@@ -5,6 +5,7 @@ import { Header, Screen } from '../../components';
 import { getRecordName } from '../../data/resources';
 import { useChildPhotoActions } from '../../hooks/useChildPhoto';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { DoseStatusCard } from '../doses/DoseStatusCard';
 import { CopyFromCard } from './CopyFromCard';
 import { DeleteRecordButton } from './DeleteRecordButton';
 import { DraftNotice } from './DraftNotice';
@@ -67,6 +68,7 @@ export function RecordEditor({ guide, resource, record, preset, title, focusFiel
           onUnsavedPhotoChange={setUnsavedPhotoUri}
         />
       )}
+      {record?.medicines?.length > 0 && <DoseStatusCard childId={record.id} />}
       {isNew && resource.isImportable && <ImportContactButton form={form} />}
       {isNew && resource.copyableFields && (
         <CopyFromCard
