@@ -16,6 +16,7 @@ import (
 const invalidValueMessage = "This isn't a value we can use."
 
 var validationOptions = &openapi3filter.Options{
+	KeepValidatedValue:         true,
 	MultiError:                 true,
 	ExcludeReadOnlyValidations: true,
 	SkipSettingDefaults:        true,
@@ -42,6 +43,10 @@ func validateRequests(route *routers.Route) echo.MiddlewareFunc {
 				collectSchemaProblems(problems, err)
 				if err != nil && len(problems) == 0 {
 					return errUnreadableRequest
+				}
+				if validated, isValid := c.Request().Body.(interface{ ValidatedValue() any }); isValid {
+					schema := body.Value.Content.Get(echo.MIMEApplicationJSON).Schema.Value
+					checkFieldNameCase(problems, schema, validated.ValidatedValue())
 				}
 			}
 			if err := problems.ToError(); err != nil {
@@ -87,4 +92,27 @@ func describeSchemaError(err *openapi3.SchemaError) string {
 		return fmt.Sprintf("Enter a number from %g to %g.", *schema.Min, *schema.Max)
 	}
 	return invalidValueMessage
+}
+
+// checkFieldNameCase refuses a key such as "NAME". The validator skips it as an
+// unknown field, but encoding/json would decode it, unchecked, into the field "name".
+func checkFieldNameCase(problems model.FieldErrors, schema *openapi3.Schema, value any) {
+	switch typed := value.(type) {
+	case []any:
+		for _, element := range typed {
+			checkFieldNameCase(problems, schema.Items.Value, element)
+		}
+	case map[string]any:
+		for key, element := range typed {
+			if property := schema.Properties[key]; property != nil {
+				checkFieldNameCase(problems, property.Value, element)
+				continue
+			}
+			for name := range schema.Properties {
+				if strings.EqualFold(name, key) {
+					problems.Add(key, fmt.Sprintf("This field is spelled %q.", name))
+				}
+			}
+		}
+	}
 }

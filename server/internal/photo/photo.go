@@ -3,6 +3,7 @@ package photo
 
 import (
 	"bytes"
+	"cmp"
 	"context"
 	"fmt"
 	"image"
@@ -10,6 +11,7 @@ import (
 	"image/jpeg"
 	"image/png"
 	"io"
+	"time"
 
 	"github.com/kovidgoyal/imaging"
 
@@ -23,8 +25,11 @@ const (
 	MaximumByteCount = 10 << 20
 
 	maximumPixelCount = 16_000_000
+	// Resizing takes memory in proportion to the longer side, however thin the image is.
+	maximumInputSide  = 16_000
 	maximumOutputSide = 1024
 	outputQuality     = 85
+	reencodeTimeout   = 20 * time.Second
 )
 
 // The refusals of an upload.
@@ -34,7 +39,7 @@ var (
 		Message: "This photo is too large.",
 		Fields:  map[string]string{"photo": "Choose a photo of at most 10 MB."},
 	}
-	ErrTooManyPixels     = model.NewFieldError("photo", "Choose a photo of at most 16 megapixels.")
+	ErrTooManyPixels     = model.NewFieldError("photo", "Choose a photo of at most 16 megapixels, and 16,000 pixels a side.")
 	ErrUnsupportedFormat = model.NewFieldError("photo", "Choose a JPEG or PNG photo.")
 	ErrDamaged           = model.NewFieldError("photo", "This photo is damaged or incomplete. Please choose another.")
 )
@@ -45,9 +50,10 @@ type format struct {
 	decode       func(io.Reader) (image.Image, error)
 }
 
+// formats uses the standard decoders. Those of imaging keep every frame of an animated
+// PNG, rotate at full size, and refuse a sound photo whose EXIF data is malformed.
 var formats = []format{
-	{signature: "\xff\xd8", decodeHeader: jpeg.DecodeConfig, decode: decodeUprightJPEG},
-	// The standard decoder reads one frame. imaging would keep every frame of an animated PNG.
+	{signature: "\xff\xd8", decodeHeader: jpeg.DecodeConfig, decode: jpeg.Decode},
 	{signature: "\x89PNG", decodeHeader: png.DecodeConfig, decode: png.Decode},
 }
 
@@ -61,6 +67,8 @@ func Reencode(ctx context.Context, upload *io.SectionReader) ([]byte, error) {
 		return nil, err
 	}
 
+	ctx, cancel := context.WithTimeout(ctx, reencodeTimeout)
+	defer cancel()
 	select {
 	case decodeSemaphore <- struct{}{}:
 		defer func() { <-decodeSemaphore }()
@@ -68,13 +76,14 @@ func Reencode(ctx context.Context, upload *io.SectionReader) ([]byte, error) {
 		return nil, ctx.Err()
 	}
 
-	decoded, err := uploadFormat.decode(upload)
+	decoded, err := uploadFormat.decode(cancelableReader{ctx: ctx, reader: upload})
 	if err != nil {
-		return nil, ErrDamaged
+		return nil, cmp.Or[error](ctx.Err(), ErrDamaged)
 	}
 	resized := imaging.Fit(decoded, maximumOutputSide, maximumOutputSide, imaging.CatmullRom)
+	upright := applyOrientation(resized, readOrientation(upload))
 	// JPEG has no transparency, and would show it as black.
-	opaque := imaging.PasteOntoBackground(resized, color.White)
+	opaque := imaging.PasteOntoBackground(upright, color.White)
 	var output bytes.Buffer
 	if err := jpeg.Encode(&output, opaque, &jpeg.Options{Quality: outputQuality}); err != nil {
 		return nil, fmt.Errorf("encode photo: %w", err)
@@ -96,7 +105,7 @@ func checkHeader(upload *io.SectionReader) (format, error) {
 		switch {
 		case err != nil || header.Width == 0 || header.Height == 0:
 			return format{}, ErrDamaged
-		case header.Width*header.Height > maximumPixelCount:
+		case max(header.Width, header.Height) > maximumInputSide || header.Width*header.Height > maximumPixelCount:
 			return format{}, ErrTooManyPixels
 		}
 		return candidate, nil
@@ -104,7 +113,15 @@ func checkHeader(upload *io.SectionReader) (format, error) {
 	return format{}, ErrUnsupportedFormat
 }
 
-func decodeUprightJPEG(reader io.Reader) (image.Image, error) {
-	// Without Backends, imaging falls back to running ImageMagick.
-	return imaging.Decode(reader, imaging.Backends(imaging.GO_IMAGE), imaging.AutoOrientation(true))
+// cancelableReader stops a decoder when ctx ends. A JPEG with thousands of scans could run for minutes.
+type cancelableReader struct {
+	ctx    context.Context
+	reader io.Reader
+}
+
+func (c cancelableReader) Read(buffer []byte) (int, error) {
+	if err := c.ctx.Err(); err != nil {
+		return 0, err
+	}
+	return c.reader.Read(buffer)
 }
