@@ -1,0 +1,122 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import {
+  EmptyState,
+  ErrorState,
+  IconButton,
+  ListScreen,
+  Notice,
+  QueryState,
+  SectionTitle,
+  Skeleton,
+  TabHeader,
+} from '../../components';
+import { usePastSessions } from '../../hooks/useCareSessions';
+import { useGuide } from '../../hooks/useGuide';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLiveStatus } from '../../hooks/useLiveStatus';
+import { useTimeContext } from '../../hooks/useTimeContext';
+import { formatTimestamp } from '../../utils/time';
+import { LiveSession } from './LiveSession';
+import { PastSessionRow } from './PastSessionRow';
+
+/** Without this, an unreachable server would look like a sitter with nothing to report. */
+function StaleFeedNotice({ liveQuery, timeContext }) {
+  const isOnline = useIsOnline();
+
+  if (!isOnline || !liveQuery.isRefetchError) {
+    return null;
+  }
+  return (
+    <Notice
+      icon="sync-problem"
+      message={`Can’t get updates right now. Last updated ${formatTimestamp(liveQuery.dataUpdatedAt, timeContext)}.`}
+      action={{ label: 'Retry', onPress: () => liveQuery.refetch() }}
+    />
+  );
+}
+
+function NextPageState({ pastQuery }) {
+  if (pastQuery.isFetchNextPageError) {
+    return <ErrorState onRetry={pastQuery.fetchNextPage} />;
+  }
+  return pastQuery.isFetchingNextPage && <Skeleton rowCount={1} />;
+}
+
+export function ActivityScreen({ navigation }) {
+  const isFocused = useIsFocused();
+  const guideQuery = useGuide();
+  const liveQuery = useLiveStatus({ isWatched: isFocused });
+  const pastQuery = usePastSessions({ isSubscribed: isFocused });
+  const timeContext = useTimeContext();
+
+  const guide = guideQuery.data;
+  const liveSessions = (guide && liveQuery.data?.liveSessions) ?? [];
+  const pastSessions = pastQuery.data ?? [];
+  const missingQuery = [guideQuery, liveQuery, pastQuery].find((query) => !query.data);
+  const isEmpty = !missingQuery && liveSessions.length === 0 && pastSessions.length === 0;
+  const hasMedicines = guide?.children.some((child) => child.medicines?.length > 0);
+
+  function loadNextPage() {
+    if (pastQuery.hasNextPage && !pastQuery.isFetchNextPageError) {
+      pastQuery.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  const medicinesButton = (
+    <IconButton
+      variant="surface"
+      icon="medication"
+      aria-label="Medicines"
+      onPress={() => navigation.navigate('Medicines')}
+    />
+  );
+  return (
+    <ListScreen
+      header={<TabHeader title="Activity" right={hasMedicines && medicinesButton} />}
+      onRefresh={() => Promise.all([liveQuery.refetch(), pastQuery.refetch()])}
+      ListHeaderComponent={
+        <>
+          <StaleFeedNotice liveQuery={liveQuery} timeContext={timeContext} />
+          {liveSessions.map((session) => (
+            <LiveSession
+              key={session.id}
+              session={session}
+              guide={guide}
+              timeContext={timeContext}
+              isOneOfSeveral={liveSessions.length > 1}
+            />
+          ))}
+          {missingQuery && <QueryState query={missingQuery} />}
+          {isEmpty && (
+            <EmptyState
+              icon="timeline"
+              tone="purple"
+              title="No sessions yet."
+              message="Share a link, and your sitter’s meals, naps and notes show up here as they happen."
+              action={{
+                label: 'Share with a sitter',
+                icon: 'send',
+                onPress: () => navigation.navigate('ShareComposer'),
+              }}
+            />
+          )}
+          {pastSessions.length > 0 && <SectionTitle>Past sessions</SectionTitle>}
+        </>
+      }
+      data={pastSessions}
+      renderItem={({ item, index }) => (
+        <PastSessionRow
+          session={item}
+          timeContext={timeContext}
+          isFirst={index === 0}
+          isLast={index === pastSessions.length - 1}
+        />
+      )}
+      onEndReached={loadNextPage}
+      ListFooterComponent={<NextPageState pastQuery={pastQuery} />}
+      // Android would detach the note field, and drop its focus, while the keyboard scrolls it.
+      removeClippedSubviews={false}
+    />
+  );
+}
