@@ -3,6 +3,7 @@ import { Portal } from 'react-native-paper';
 
 import { useAppTheme } from '../components';
 import { useAuthentication } from '../context/AuthenticationContext';
+import { IncidentBanner } from '../screens/activity/IncidentBanner';
 import { ConflictBanner } from '../screens/sync/ConflictBanner';
 import { OfflineBanner } from '../screens/sync/OfflineBanner';
 import { RefusedEditsBanner } from '../screens/sync/RefusedEditsBanner';
@@ -16,7 +17,10 @@ import { TabNavigator } from './TabNavigator';
 // Each access level registers only its own routes, so no navigation call can pass a gate.
 const ACCESS_LEVELS = {
   signedOut: { routes: signedOutRoutes, banners: [OfflineBanner] },
-  unsubscribed: { routes: [...paywallRoutes, ...lapsedSharingRoutes], banners: [OfflineBanner] },
+  unsubscribed: {
+    routes: [...paywallRoutes, ...lapsedSharingRoutes],
+    banners: [IncidentBanner, OfflineBanner],
+  },
   subscribed: {
     routes: [
       { name: 'Tabs', component: TabNavigator },
