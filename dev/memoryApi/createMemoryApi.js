@@ -20,6 +20,8 @@ function createMemoryApi(contract, overrides = {}) {
     if (operation.responses[402] && !account.user.isEntitled) {
       return createErrorResponse(402, 'subscription_required', 'Subscribe to make changes.');
     }
+    // This server does not parse uploads.
+    if (operation.requestBody?.content['multipart/form-data']) return undefined;
     const [error] = contract.validateRequest(rawRequest, operation).errors ?? [];
     return error && createErrorResponse(400, 'invalid_request', error.message);
   }

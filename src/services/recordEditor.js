@@ -18,9 +18,7 @@ export function openRecordEditor({ outbox, drafts, createId }, resource, options
   const enqueueTask = createTaskQueue();
 
   let isNew = !resource.isSingleton && !recordId;
-  let savedRecord = isNew
-    ? { ...initialValues, id: createId() }
-    : (findRecord(guide, resource, recordId) ?? { id: recordId });
+  let savedRecord = isNew ? null : (findRecord(guide, resource, recordId) ?? { id: recordId });
 
   const getDraftName = () => getDraftPrefix(resource, isNew ? 'new' : savedRecord.id) + draftName;
 
@@ -32,6 +30,7 @@ export function openRecordEditor({ outbox, drafts, createId }, resource, options
   }
 
   const draft = loadDraft();
+  savedRecord ??= { ...initialValues, id: draft?.recordId ?? createId() };
   let baseRecord = { ...savedRecord, ...draft?.baseValues };
 
   function saveDraft(formValues) {

@@ -19,8 +19,13 @@ export function sendEdit({ api, photoFiles, resource, edit, cachedRecord }) {
   return SENDERS[edit.type]({ api, photoFiles, resource, edit, cachedRecord, recordPath });
 }
 
+/** An edit stores an omitted field as null. The server empties an omitted field of any type. */
+function omitNulls(values) {
+  return Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null));
+}
+
 async function sendCreation({ api, resource, edit }) {
-  const response = await api.post(resource.path, { ...edit.values, id: edit.recordId });
+  const response = await api.post(resource.path, omitNulls({ ...edit.values, id: edit.recordId }));
   return { record: response.data };
 }
 
@@ -34,7 +39,7 @@ async function sendUpdate({ api, resource, edit, cachedRecord, recordPath }) {
       return { record, conflictingGroups };
     }
     try {
-      const response = await api.put(recordPath, { ...record, ...changes });
+      const response = await api.put(recordPath, omitNulls({ ...record, ...changes }));
       return { record: response.data, conflictingGroups };
     } catch (error) {
       if (error.code !== 'version_conflict') {
