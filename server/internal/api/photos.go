@@ -34,7 +34,7 @@ func (h *handlers) uploadChildPhoto(c *echo.Context) error {
 	if err != nil {
 		return convertMultipartError(err)
 	}
-	defer form.RemoveAll()
+	defer func() { _ = form.RemoveAll() }()
 
 	parts := form.File["photo"]
 	if len(parts) == 0 {
