@@ -6,16 +6,20 @@ const { OpenAPIBackend } = require('openapi-backend');
 
 const CONTRACT_PATH = path.resolve(__dirname, '../../server/openapi.yaml');
 
-/** The server's validator accepts null for a nullable enum. Ajv needs it listed. */
-function listNullInEnum(key, value) {
-  return value?.nullable && value.enum ? { ...value, enum: [...value.enum, null] } : value;
+/** The server's validator accepts null for a nullable enum or reference. Ajv needs it spelled out. */
+function allowNullExplicitly(key, value) {
+  if (value?.nullable && value.enum) return { ...value, enum: [...value.enum, null] };
+  if (value?.nullable && value.allOf) {
+    return { nullable: true, type: value.type, anyOf: [...value.allOf, { enum: [null] }] };
+  }
+  return value;
 }
 
 /** Returns a router and validator for server/openapi.yaml. */
 function loadContract() {
   const definition = yaml.load(fs.readFileSync(CONTRACT_PATH, 'utf8'));
   return new OpenAPIBackend({
-    definition: JSON.parse(JSON.stringify(definition), listNullInEnum),
+    definition: JSON.parse(JSON.stringify(definition), allowNullExplicitly),
     strict: true,
     quick: true,
     customizeAjv: (ajv) => addFormats(ajv),

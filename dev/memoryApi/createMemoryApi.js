@@ -1,5 +1,5 @@
 const { createAccountStore } = require('./accounts');
-const { handleRecordRequest } = require('./guide');
+const { handlePhotoChange, handleRecordRequest } = require('./guide');
 const { createErrorResponse, NOT_FOUND } = require('./responses');
 
 /**
@@ -12,6 +12,11 @@ const { createErrorResponse, NOT_FOUND } = require('./responses');
 function createMemoryApi(contract, overrides = {}) {
   const guideSchema = contract.definition.components.schemas.Guide;
   const accounts = createAccountStore(guideSchema);
+  const handlers = {
+    ...accounts.handlers,
+    uploadChildPhoto: handlePhotoChange,
+    deleteChildPhoto: handlePhotoChange,
+  };
 
   function findRefusal(operation, rawRequest, account) {
     if (operation.security.length > 0 && !account) {
@@ -43,7 +48,7 @@ function createMemoryApi(contract, overrides = {}) {
     return (
       findRefusal(operation, rawRequest, account) ??
       (await overrides[operation.operationId]?.(request)) ??
-      accounts.handlers[operation.operationId]?.(request) ??
+      handlers[operation.operationId]?.(request) ??
       handleRecordRequest(guideSchema, account?.guide, operation.path, request) ??
       answerFromExample(operation)
     );

@@ -46,4 +46,10 @@ function handleRecordRequest(guideSchema, guide, operationPath, request) {
   return { status: 200, body: guide[key] };
 }
 
-module.exports = { createGuide, handleRecordRequest };
+/** Photos are not stored, so a photo change answers with the child as it is. */
+function handlePhotoChange({ account, params }) {
+  const child = account.guide.children.find(({ id }) => id === params.id);
+  return child ? { status: 200, body: child } : NOT_FOUND;
+}
+
+module.exports = { createGuide, handlePhotoChange, handleRecordRequest };
