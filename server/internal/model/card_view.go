@@ -20,10 +20,8 @@ type CardView struct {
 	HasOlderEntries bool
 	DoseStatuses    []DoseStatus
 	// IsLapsed is true while the parent has no subscription and so cannot update the guide.
-	IsLapsed   bool
-	ExpiresAt  *time.Time
-	HasPIN     bool
-	PINVersion int
+	IsLapsed  bool
+	ExpiresAt *time.Time
 }
 
 // CardSession is the part of a CareSession that its sitter sees.
@@ -38,12 +36,10 @@ type CardSession struct {
 // NewCardView returns the view of link without entries and doses.
 func NewCardView(link ShareLink, snapshot CardSnapshot, now time.Time) CardView {
 	view := CardView{
-		Now:        now,
-		Snapshot:   snapshot,
-		Outing:     link.GetOuting(),
-		ExpiresAt:  link.ExpiresAt,
-		HasPIN:     link.PIN.IsEnabled(),
-		PINVersion: link.PIN.Version,
+		Now:       now,
+		Snapshot:  snapshot,
+		Outing:    link.GetOuting(),
+		ExpiresAt: link.ExpiresAt,
 	}
 	if session := link.LiveSession; session != nil {
 		view.Session = &CardSession{

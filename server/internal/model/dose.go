@@ -88,9 +88,8 @@ func (c ChildMedicine) GetLookbackPeriod() time.Duration {
 	return max(DoseWindow, c.getMinimumInterval())
 }
 
-// NewDose returns a dose flagged against otherDoses, which may be earlier or,
-// when this one is backdated, later.
-func (c ChildMedicine) NewDose(id *uuid.UUID, author Author, givenAt time.Time, otherDoses []Dose) Dose {
+// NewDose returns a dose that has not been checked against the limits yet.
+func (c ChildMedicine) NewDose(id *uuid.UUID, author Author, givenAt time.Time) Dose {
 	return Dose{
 		ID:           getIDOrGenerate(id),
 		ChildID:      c.Child.ID,
@@ -100,7 +99,7 @@ func (c ChildMedicine) NewDose(id *uuid.UUID, author Author, givenAt time.Time, 
 		IsRescue:     c.Medicine.IsRescue,
 		Author:       author,
 		GivenAt:      givenAt,
-		Flag:         c.calculateFlag(givenAt, c.selectDoses(otherDoses)),
+		Flag:         DoseFlagNone,
 	}
 }
 
@@ -119,7 +118,7 @@ func CalculateDoseStatuses(childMedicines []ChildMedicine, doses []Dose, now tim
 			LastDose:             ownDoses[len(ownDoses)-1],
 			DoseCountLast24Hours: countDosesInWindow(ownDoses, now),
 			NextAllowedAt:        childMedicine.calculateNextAllowedAt(ownDoses, now),
-			FlagIfGivenNow:       childMedicine.calculateFlag(now, ownDoses),
+			FlagIfGivenNow:       childMedicine.CalculateFlag(now, ownDoses),
 		})
 	}
 	return statuses
@@ -137,7 +136,10 @@ func (c ChildMedicine) selectDoses(doses []Dose) []Dose {
 	return selected
 }
 
-func (c ChildMedicine) calculateFlag(givenAt time.Time, doses []Dose) DoseFlag {
+// CalculateFlag checks a dose at givenAt against otherDoses, which may be earlier
+// or, when it is backdated, later.
+func (c ChildMedicine) CalculateFlag(givenAt time.Time, otherDoses []Dose) DoseFlag {
+	doses := c.selectDoses(otherDoses)
 	isTooClose := func(dose Dose) bool { return dose.GivenAt.Sub(givenAt).Abs() < c.getMinimumInterval() }
 	switch {
 	case c.Medicine.IsRescue:

@@ -103,6 +103,20 @@ func (s CardSnapshot) RedactEntry(entry LogEntry) (redacted LogEntry, isVisible 
 	return entry, len(entry.Subjects) > 0
 }
 
+// SelectVisibleEntries returns what the card may show of entries, by descending OccurredAt.
+func (s CardSnapshot) SelectVisibleEntries(entries []LogEntry) []LogEntry {
+	visibleEntries := make([]LogEntry, 0, len(entries))
+	for _, entry := range entries {
+		if redacted, isVisible := s.RedactEntry(entry); isVisible {
+			visibleEntries = append(visibleEntries, redacted)
+		}
+	}
+	slices.SortStableFunc(visibleEntries, func(first, second LogEntry) int {
+		return second.OccurredAt.Compare(first.OccurredAt)
+	})
+	return visibleEntries
+}
+
 func (s CardSnapshot) excludesSubject(subject Subject) bool {
 	if subject.Kind == SubjectChild {
 		return s.FindChild(subject.ID) == nil

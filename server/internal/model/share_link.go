@@ -100,7 +100,8 @@ func (l ShareLink) GetSitterID() *uuid.UUID {
 // StartSession makes a live session from the waiting outing and sitter.
 func (l *ShareLink) StartSession(guide Guide, now time.Time) error {
 	session := &CareSession{
-		ID:             uuid.New(),
+		// Time-ordered ids keep sessions that start in the same millisecond in order.
+		ID:             uuid.Must(uuid.NewV7()),
 		UserID:         l.UserID,
 		ShareLinkID:    l.ID,
 		LinkExpiresAt:  l.ExpiresAt,

@@ -22,7 +22,7 @@ func BuildSnapshot(guide Guide, selection Selection) CardSnapshot {
 	}
 	for _, child := range guide.Children {
 		if slices.Contains(selection.ChildIDs, child.ID) {
-			snapshot.Children = append(snapshot.Children, shareChild(child))
+			snapshot.Children = append(snapshot.Children, ShareChild(child))
 		}
 	}
 	for _, pet := range guide.Pets {
@@ -81,7 +81,8 @@ func BuildOfflineSnapshot(snapshot CardSnapshot) CardSnapshot {
 	}
 }
 
-func shareChild(child Child) SharedChild {
+// ShareChild copies the fields of child that a card may show.
+func ShareChild(child Child) SharedChild {
 	return SharedChild{
 		ID:                  child.ID,
 		PhotoID:             child.PhotoID,

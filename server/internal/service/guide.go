@@ -27,7 +27,7 @@ func (s *Service) editGuide(ctx context.Context, userID uuid.UUID, edit func(tx 
 		return s.syncLinksWithGuide(ctx, tx, userID)
 	})
 	if err == nil {
-		s.publishGuideHint(ctx, userID)
+		s.publishHints(userID, model.HintGuide)
 	}
 	return err
 }
