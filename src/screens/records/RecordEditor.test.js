@@ -56,7 +56,8 @@ test('saving keeps a field that another device changed while the form was open',
 test('a server refusal shows beside its field', async () => {
   const fields = { gateCode: 'That code is not allowed.' };
   const refusal = respondWith({ code: 'invalid_request', message: 'Check it.', fields }, 400);
-  await openHousehold({ handlers: { updateHousehold: refusal } });
+  const { api } = await openHousehold();
+  api.handlers.updateHousehold = refusal;
   await fillInputs({ 'Gate code': '1942' });
   await pressButton('Save');
   await waitFor(() => expect(refusal).toHaveBeenCalled());
