@@ -14,3 +14,6 @@ jest.mock(
 );
 
 require('react-native-reanimated').setUpTests();
+
+// Rendering the whole app on a busy machine takes longer than the default of one second.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
