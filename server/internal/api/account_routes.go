@@ -8,6 +8,7 @@ func registerAccountRoutes(router *Router, h *handlers) {
 	router.Handle(http.MethodPut, "/v1/account/password", h.changePassword)
 	router.Handle(http.MethodPost, "/v1/account/email-change", h.requestEmailChange)
 	router.Handle(http.MethodPost, "/v1/account/email-change/confirm", h.confirmEmailChange)
+	router.Handle(http.MethodGet, "/v1/account/export", h.exportAccount)
 	router.Handle(http.MethodDelete, "/account", h.deleteAccount)
 
 	router.Handle(http.MethodGet, "/v1/billing/plans", h.listPlans)
