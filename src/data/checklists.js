@@ -11,10 +11,16 @@ export function isFieldFilled(field, values) {
  * first. `formatPrompt(words, record)` completes the prompt.
  */
 export function createChecklist(resource, records, formatPrompt = (words) => `Add ${words}`) {
-  return Object.entries(resource.trackedFields).flatMap(([name, words]) =>
-    records.map((record) => ({
-      isFilled: isFieldFilled(findField(resource, name), record),
+  const items = Object.entries(resource.trackedFields).flatMap(([name, words]) => {
+    const field = findField(resource, name);
+    return records.map((record) => ({
+      isFilled: isFieldFilled(field, record),
+      isLowPriority: field.isLowPriority?.(record),
       prompt: formatPrompt(words, record),
-    })),
-  );
+    }));
+  });
+  return [
+    ...items.filter((item) => !item.isLowPriority),
+    ...items.filter((item) => item.isLowPriority),
+  ];
 }

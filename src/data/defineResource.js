@@ -12,7 +12,7 @@ import { createFormSchema, toFormValues } from './recordForm';
  * - `mergeGroups`: fields that merge as one value when two devices edit a record.
  * - `extendFormSchema(schema)`: rules that involve several fields.
  * - `getDefaults({ guide, region })`: values for form fields that are still null.
- * - `describe(record, guide)`, `getWarning(record)`: the lines under a record's name in a list.
+ * - `getDetails(record, guide)`, `getWarning(record)`: the lines under a record's name in a list.
  * - `hasPhoto`, `hasInitial`: what a list shows in place of `icon`.
  * - `isImportable`: a new record's name and phone can come from the device's contacts.
  * - `copyableFields`: what a new record can copy from an existing one.

@@ -41,7 +41,7 @@ export const recordLists = {
       {
         resource: resources.emergencyContacts,
         title: resources.emergencyContacts.title,
-        note: 'Who to call, in this order, if you don’t answer.',
+        note: 'Your sitter calls in this order.',
         addLabel: resources.emergencyContacts.addLabel,
         isReorderable: true,
       },

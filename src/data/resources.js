@@ -1,3 +1,4 @@
+import { isNone } from '../utils/text';
 import { activities } from './descriptors/activities';
 import { children } from './descriptors/children';
 import { emergencyContacts } from './descriptors/emergencyContacts';
@@ -24,6 +25,11 @@ export const resources = {
 
 export function getRecordName(resource, record) {
   return resource.isSingleton ? resource.title : record[resource.nameField];
+}
+
+/** Returns the lines to show under a record's name. */
+export function listRecordDetails(resource, record, guide) {
+  return resource.getDetails(record, guide).filter((detail) => detail && !isNone(detail));
 }
 
 export function findField(resource, fieldName) {

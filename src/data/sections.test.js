@@ -83,6 +83,14 @@ test.each([
   expect(getSummary('children', { children })).toEqual({ percent: 100, hint: 'Leo' });
 });
 
+test.each([
+  ['Peanuts', 'Add Leo’s EpiPen location'],
+  ['', 'Add Leo’s medicines'],
+])('with allergies "%s" the hint is "%s"', (allergies, expectedHint) => {
+  const children = [{ name: 'Leo', allergies, hasNoKnownAllergies: !allergies }];
+  expect(getSummary('children', { children }).hint).toBe(expectedHint);
+});
+
 test('a pet needs at least one vaccine', () => {
   const pets = [createCompleteRecord(resources.pets, { name: 'Biscuit', vaccines: [] })];
   expect(getSummary('pets', { pets })).toEqual({ percent: 88, hint: 'Add Biscuit’s vaccines' });

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
@@ -51,6 +52,8 @@ export function useRecordForm({ resource, recordId, guide, ...editorOptions }) {
       haptics.succeed();
       await onSaved();
     }
+    // Focusing an invalid field scrolls to it only if it does not have the focus already.
+    Keyboard.dismiss();
     return form
       .handleSubmit(save, () => haptics.warn())()
       .catch((error) => showError(error));

@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 
+import { isNone } from '../../utils/text';
 import { TextField } from '../TextField';
 import { NoneToggle } from './NoneToggle';
 
@@ -33,6 +34,8 @@ export function FormTextField({ form, name, nextName, onSubmit, allowsNone, ...t
       onChangeText={onChange}
       onBlur={onBlur}
       error={fieldState.error?.message}
+      // Typing replaces "None" instead of adding to it.
+      selectTextOnFocus={allowsNone && isNone(value)}
       right={allowsNone && <NoneToggle fieldLabel={label} text={value} onChangeText={onChange} />}
       {...(!multiline && getReturnKeyProps({ form, nextName, onSubmit }))}
       {...textFieldProps}

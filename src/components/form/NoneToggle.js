@@ -24,11 +24,14 @@ export function NoneToggle({ fieldLabel, text, onChangeText }) {
       onPress={() => onChangeText(isChecked ? '' : NONE_TEXT)}
       style={styles.target}
     >
-      <Row gap={spacing.xs} style={[styles.pill, { backgroundColor: background }]}>
-        {isChecked && <Icon name="check" size={16} color={foreground} />}
-        <Text variant="label" tone="blue">
-          {NONE_TEXT}
-        </Text>
+      <Row style={[styles.pill, { backgroundColor: background }]}>
+        {isChecked ? (
+          <Icon name="check" size={20} color={foreground} />
+        ) : (
+          <Text variant="label" tone="blue">
+            {NONE_TEXT}
+          </Text>
+        )}
       </Row>
     </Touchable>
   );

@@ -26,5 +26,5 @@ export const activities = defineResource({
       ],
     },
   ],
-  describe: (activity) => activity.notes,
+  getDetails: (activity) => [activity.notes],
 });

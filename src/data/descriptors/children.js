@@ -50,10 +50,17 @@ const healthGroup = {
       ...createParagraphField('allergies', 'Allergies', 'Peanuts, penicillin'),
       type: 'allergies',
       alternateName: 'hasNoKnownAllergies',
+      hint: 'Left blank, your sitter is told to ask you.',
     },
-    createParagraphField('epiPenLocation', 'Where is the EpiPen?', 'Red pouch by the door'),
     {
-      ...createParagraphField('emergencyPlan', 'Emergency plan', 'EpiPen, then call 911'),
+      ...createParagraphField('epiPenLocation', 'Where is the EpiPen?', 'Red pouch by the door'),
+      isLowPriority: (child) => isBlank(child.allergies),
+    },
+    {
+      name: 'emergencyPlan',
+      label: 'Emergency plan',
+      type: 'paragraph',
+      example: 'EpiPen, then call for help',
       hint: 'Your own steps, shown word for word in an emergency.',
     },
     createParagraphField('conditions', 'Medical conditions', 'Mild asthma'),
@@ -105,7 +112,8 @@ export const children = defineResource({
     ['allergies', 'hasNoKnownAllergies'],
     ['weight', 'weightUnit'],
   ],
-  copyMessage: 'Same pediatrician, insurance and routine as a sibling?',
+  copyTitle: 'Copy from a sibling',
+  copyMessage: 'Pediatrician, insurance and daily routine.',
   // Allergies, conditions and medicines are never copied: they belong to one child.
   copyableFields: [
     'pediatricianName',
@@ -131,8 +139,9 @@ export const children = defineResource({
     screenTimeRules: 'screen time',
   },
   groups: [aboutGroup, healthGroup, routineGroup],
-  describe: (child) =>
+  getDetails: (child) => [
     joinDetails([formatAge(child.birthDate), formatWeight(child.weight, child.weightUnit)]),
+  ],
   getWarning: ({ allergies }) => !isBlank(allergies) && `Allergies: ${allergies}`,
   getDefaults: ({ region }) => ({ weightUnit: region.weightUnit }),
   extendFormSchema: (schema) =>

@@ -30,5 +30,12 @@ export function createProperNounField(name, label, example) {
 }
 
 export function createPhoneField(name, label, options) {
-  return { name, label, type: 'phone', inputProps: NO_AUTOFILL, ...options };
+  return {
+    name,
+    label,
+    type: 'phone',
+    example: '202 555 0143',
+    inputProps: NO_AUTOFILL,
+    ...options,
+  };
 }

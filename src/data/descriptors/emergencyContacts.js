@@ -1,5 +1,4 @@
 import { createEmergencyContactBody } from '../../api/generated/schemas';
-import { joinDetails } from '../../utils/text';
 import { defineResource } from '../defineResource';
 import { createNameField, createPhoneField } from './commonFields';
 
@@ -27,7 +26,7 @@ export const emergencyContacts = defineResource({
       ],
     },
   ],
-  describe: (contact) => joinDetails([contact.relationship, contact.phone]),
+  getDetails: (contact) => [contact.relationship, contact.phone],
   getDefaults: ({ guide }) => ({
     order: Math.max(-1, ...guide.emergencyContacts.map((contact) => contact.order ?? 0)) + 1,
   }),

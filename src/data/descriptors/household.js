@@ -61,7 +61,7 @@ export const household = defineResource({
       title: 'WiFi and codes',
       icon: 'vpn-key',
       tone: 'purple',
-      note: 'A sitter sees these only if you include them in a link.',
+      note: 'Shared only in the links that you choose.',
       fields: [
         createVerbatimField('wifiName', 'WiFi name', 'RiveraHome'),
         createVerbatimField('wifiPassword', 'WiFi password'),

@@ -1,5 +1,4 @@
 import { createMedicalFacilityBody } from '../../api/generated/schemas';
-import { isNone, joinDetails } from '../../utils/text';
 import { defineResource } from '../defineResource';
 import { createNameField, createParagraphField, createPhoneField } from './commonFields';
 
@@ -32,6 +31,6 @@ export const medicalFacilities = defineResource({
       ],
     },
   ],
-  describe: ({ address, phone }) => joinDetails([address, phone].filter((text) => !isNone(text))),
+  getDetails: (facility) => [facility.address, facility.phone],
   getDefaults: () => ({ kind: 'hospital' }),
 });

@@ -1,6 +1,5 @@
 import { createPetBody, createPetBodyVaccinesMax } from '../../api/generated/schemas';
 import { formatCalendarDate } from '../../utils/time';
-import { isNone } from '../../utils/text';
 import { defineListItem } from '../defineListItem';
 import { defineResource } from '../defineResource';
 import {
@@ -84,5 +83,5 @@ export const pets = defineResource({
       ],
     },
   ],
-  describe: (pet) => (isNone(pet.breed) ? '' : pet.breed),
+  getDetails: (pet) => [pet.breed],
 });

@@ -26,6 +26,7 @@ export const profile = defineResource({
           name: 'phone',
           label: 'Your phone',
           type: 'phone',
+          example: '202 555 0143',
           hint: 'Your sitter calls this number first.',
           inputProps: { autoComplete: 'tel' },
         },

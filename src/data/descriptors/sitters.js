@@ -1,6 +1,5 @@
 import { createSitterBody } from '../../api/generated/schemas';
 import { formatMoney } from '../../utils/money';
-import { joinDetails } from '../../utils/text';
 import { defineResource } from '../defineResource';
 import { createNameField, createPhoneField } from './commonFields';
 
@@ -39,9 +38,8 @@ export const sitters = defineResource({
       ],
     },
   ],
-  describe: ({ relationship, hourlyRate }, { profile }) =>
-    joinDetails([
-      relationship,
-      hourlyRate > 0 && `${formatMoney(hourlyRate, profile.currency)} an hour`,
-    ]),
+  getDetails: ({ relationship, hourlyRate }, { profile }) => [
+    relationship,
+    hourlyRate > 0 && `${formatMoney(hourlyRate, profile.currency)} an hour`,
+  ],
 });

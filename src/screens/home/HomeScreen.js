@@ -1,4 +1,7 @@
+import { StyleSheet } from 'react-native';
+
 import { QueryState, Screen, TabHeader } from '../../components';
+import { spacing } from '../../constants/theme';
 import { sections, summarizeSection } from '../../data/sections';
 import { useGuide } from '../../hooks/useGuide';
 import { useTimeContext } from '../../hooks/useTimeContext';
@@ -46,10 +49,15 @@ export function HomeScreen() {
   const guideQuery = useGuide();
 
   return (
-    <Screen header={<HomeHeader />} onRefresh={guideQuery.refetch}>
+    <Screen onRefresh={guideQuery.refetch} contentStyle={styles.content}>
+      <HomeHeader />
       <QueryState query={guideQuery} skeleton={<HomeSkeleton />}>
         {(guide) => <GuideOverview guide={guide} />}
       </QueryState>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm },
+});

@@ -22,9 +22,12 @@ export function SectionTile({ section, percent, hint, index }) {
 
   return (
     <Tile index={index} aria-label={label.join(', ')} onPress={openSection} style={styles.tile}>
-      <Row isWrapping gap={spacing.xs} style={styles.top}>
+      <Row isWrapping gap={0} style={styles.top}>
         <ProgressRing percent={percent} tone={section.tone} icon={section.icon} size={RING_SIZE} />
-        <Text variant="strong" tone={section.tone}>{`${percent}%`}</Text>
+        <View style={styles.status}>
+          <Text variant="strong" tone={section.tone}>{`${percent}%`}</Text>
+          {isPending && <PendingBadge />}
+        </View>
       </Row>
       <View>
         <Text variant="strong">{section.title}</Text>
@@ -32,11 +35,6 @@ export function SectionTile({ section, percent, hint, index }) {
           {hint}
         </Text>
       </View>
-      {isPending && (
-        <Row>
-          <PendingBadge />
-        </Row>
-      )}
     </Tile>
   );
 }
@@ -54,5 +52,6 @@ export function SectionTileSkeleton() {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
   top: { alignItems: 'flex-start', justifyContent: 'space-between' },
+  status: { alignItems: 'flex-end', gap: spacing.xs },
   ringSkeleton: { borderRadius: radius.pill },
 });

@@ -14,6 +14,10 @@ export function QuickStartScreen({ navigation, route }) {
   }
 
   function openNextStep() {
+    // After a double tap the next step is already on top.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (stepIndex < quickStartSteps.length - 1) {
       navigation.push('QuickStart', { stepIndex: stepIndex + 1 });
     } else {

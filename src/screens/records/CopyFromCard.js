@@ -23,14 +23,15 @@ export function CopyFromCard({ form, resource, records }) {
     return null;
   }
   return (
-    <Card>
+    <Card title={resource.copyTitle}>
       <Text variant="detail">{resource.copyMessage}</Text>
       <Row isWrapping>
         {sources.map((source) => (
           <Chip
             key={source.id}
             icon="content-copy"
-            label={`Copy from ${source.name}`}
+            label={source.name}
+            aria-label={`Copy from ${source.name}`}
             onPress={() => copyFields(source)}
           />
         ))}

@@ -27,7 +27,7 @@ export function ImportContactButton({ form }) {
         onPress={() => pickContact().then(applyContact, showError)}
       />
       {isDenied && (
-        <PermissionHint message="Backsoon can’t see your contacts. Type the details below, or allow access in Settings." />
+        <PermissionHint message="Allow access to your contacts, or type the details below." />
       )}
     </>
   );

@@ -7,6 +7,7 @@ import { getAvatarTone, spacing } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { useChildPhotoActions, useChildPhotoSource } from '../../hooks/useChildPhoto';
+import { RecordDetails } from './RecordDetails';
 
 const AVATAR_SIZE = 64;
 
@@ -61,9 +62,7 @@ export function PhotoCard({
             <Text variant="heading" numberOfLines={2}>
               {name || `New ${resource.noun}`}
             </Text>
-            {record && resource.describe(record) ? (
-              <Text variant="detail">{resource.describe(record)}</Text>
-            ) : null}
+            {record && <RecordDetails resource={resource} record={record} guide={guide} />}
           </View>
         </Row>
         <Button
@@ -72,9 +71,7 @@ export function PhotoCard({
           onPress={() => (hasPhoto ? setIsMenuOpen(true) : runAction(choosePhoto))}
         />
       </Row>
-      {isDenied && (
-        <PermissionHint message="Backsoon can’t see your photos. To add one, allow access in Settings." />
-      )}
+      {isDenied && <PermissionHint message="Allow access to your photos to add one." />}
       <Dialog
         isVisible={isMenuOpen}
         title={name ? `${name}’s photo` : 'Photo'}
@@ -90,6 +87,6 @@ export function PhotoCard({
 }
 
 const styles = StyleSheet.create({
-  identity: { flexGrow: 1, flexBasis: 180 },
+  identity: { flexGrow: 1, flexBasis: 152 },
   texts: { flex: 1 },
 });

@@ -22,6 +22,7 @@ export function RecordEditor({ guide, resource, record, preset, title, focusFiel
   const { setPhoto } = useChildPhotoActions();
   // A new record has nowhere to upload a photo until it is saved.
   const [unsavedPhotoUri, setUnsavedPhotoUri] = useState(null);
+  const [firstGroup, ...otherGroups] = resource.groups;
   const isNew = !record;
   const existingId = resource.isSingleton ? undefined : record?.id;
   const { form, recordId, hasRestoredDraft, discardDraft, submit } = useRecordForm({
@@ -38,11 +39,18 @@ export function RecordEditor({ guide, resource, record, preset, title, focusFiel
     }
   }, [focusField, form]);
 
+  function closeEditor() {
+    // After a double tap, or Back during a write, another screen is already on top.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   async function finishSaving() {
     if (unsavedPhotoUri) {
       await setPhoto(recordId, unsavedPhotoUri);
     }
-    navigation.goBack();
+    closeEditor();
   }
 
   return (
@@ -70,6 +78,7 @@ export function RecordEditor({ guide, resource, record, preset, title, focusFiel
       )}
       {record?.medicines?.length > 0 && <DoseStatusCard childId={record.id} />}
       {isNew && resource.isImportable && <ImportContactButton form={form} />}
+      <FieldGroupCard form={form} resource={resource} group={firstGroup} />
       {isNew && resource.copyableFields && (
         <CopyFromCard
           form={form}
@@ -77,15 +86,11 @@ export function RecordEditor({ guide, resource, record, preset, title, focusFiel
           records={guide[resource.key].filter((other) => other.id !== recordId)}
         />
       )}
-      {resource.groups.map((group, index) => (
-        <FieldGroupCard key={index} form={form} resource={resource} group={group} />
+      {otherGroups.map((group) => (
+        <FieldGroupCard key={group.title} form={form} resource={resource} group={group} />
       ))}
       {existingId ? (
-        <DeleteRecordButton
-          resource={resource}
-          record={record}
-          onDeleted={() => navigation.goBack()}
-        />
+        <DeleteRecordButton resource={resource} record={record} onDeleted={closeEditor} />
       ) : null}
     </Screen>
   );

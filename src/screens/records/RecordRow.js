@@ -4,10 +4,10 @@ import { ListRow, Row, Text } from '../../components';
 import { createChecklist } from '../../data/checklists';
 import { getRecordName } from '../../data/resources';
 import { RecordAvatar } from './RecordAvatar';
+import { RecordDetails } from './RecordDetails';
 import { SyncBadge } from './SyncBadge';
 
 export function RecordRow({ resource, record, index, guide, actions, onPress }) {
-  const detail = resource.describe(record, guide);
   const warning = resource.getWarning?.(record);
   const missingItem = createChecklist(resource, [record]).find((item) => !item.isFilled);
 
@@ -19,11 +19,7 @@ export function RecordRow({ resource, record, index, guide, actions, onPress }) 
       hasChevron={!actions}
       actions={actions}
     >
-      {detail ? (
-        <Text variant="detail" numberOfLines={2}>
-          {detail}
-        </Text>
-      ) : null}
+      <RecordDetails resource={resource} record={record} guide={guide} />
       {warning ? (
         <Text variant="label" color="dangerText" numberOfLines={2}>
           {warning}

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
 import { Notice } from '../../components';
+import { useRefusedEdit } from '../../hooks/useRefusedEdit';
 import { showFieldErrors } from '../../hooks/useValidatedForm';
-import { useRefusedEdit } from './SyncBadge';
 
 /** Says why the server refused the record's last edit, and marks the fields that it named. */
 export function RefusalNotice({ form, resourceKey, recordId }) {

@@ -7,6 +7,7 @@ import { spacing } from '../../constants/theme';
 import { resources } from '../../data/resources';
 import { useGuide } from '../../hooks/useGuide';
 import { RecordAvatar } from '../records/RecordAvatar';
+import { RecordDetails } from '../records/RecordDetails';
 import { SyncBadge } from '../records/SyncBadge';
 import { usePhoneActions } from './usePhoneActions';
 
@@ -14,7 +15,6 @@ const resource = resources.sitters;
 
 function SitterSummary({ sitter, guide }) {
   const phoneActions = usePhoneActions()(sitter);
-  const details = [resource.describe(sitter, guide), sitter.phone].filter(Boolean);
 
   return (
     <Card>
@@ -22,11 +22,12 @@ function SitterSummary({ sitter, guide }) {
         <RecordAvatar resource={resource} record={sitter} size={64} />
         <View style={styles.texts}>
           <Text variant="heading">{sitter.name}</Text>
-          {details.map((detail) => (
-            <Text key={detail} variant="detail" selectable>
-              {detail}
+          <RecordDetails resource={resource} record={sitter} guide={guide} />
+          {sitter.phone ? (
+            <Text variant="detail" selectable>
+              {sitter.phone}
             </Text>
-          ))}
+          ) : null}
         </View>
       </Row>
       {phoneActions.length > 0 && (

@@ -1,9 +1,10 @@
 import { FormChoiceField, FormSwitchField } from '../../../components/form';
 import { listCurrencyOptions, listTimeZoneOptions } from '../../../data/regionOptions';
 import { DateField } from './DateField';
-import { isTextInput, TextInputField } from './TextInputField';
+import { MoneyField } from './MoneyField';
 import { SearchField } from './SearchField';
 import { SubListField } from './SubListField';
+import { isTextInput, TextInputField } from './TextInputField';
 import { WeightField } from './WeightField';
 
 function Field({ field, ...inputProps }) {
@@ -24,6 +25,8 @@ function Field({ field, ...inputProps }) {
       return <SearchField {...controlProps} listOptions={listTimeZoneOptions} />;
     case 'currency':
       return <SearchField {...controlProps} listOptions={listCurrencyOptions} />;
+    case 'money':
+      return <MoneyField field={field} {...inputProps} />;
     case 'weight':
       return <WeightField field={field} {...inputProps} />;
     case 'list':
