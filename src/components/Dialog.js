@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '../constants/theme';
 import { Button } from './Button';
+import { useModalRegistration } from './DialogHost';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 import { useAppTheme } from './useAppTheme';
@@ -19,6 +20,7 @@ export function Dialog({ isVisible, title, message, actions = [], onDismiss, chi
   const [viewportHeight, setViewportHeight] = useState(null);
   const maxHeight = viewportHeight && viewportHeight - insets.top - insets.bottom - VERTICAL_MARGIN;
   useAnnouncement(isVisible && title);
+  useModalRegistration(isVisible);
 
   if (!isVisible) {
     return null;

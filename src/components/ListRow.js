@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
 import { Accessory } from './Accessory';
@@ -8,6 +8,9 @@ import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAppTheme } from './useAppTheme';
+
+// Below this width, at a font scale of 1, `right` moves under the texts instead of breaking words.
+const MIN_TEXT_WIDTH = 96;
 
 /** `right` renders inside the pressable area. `actions` renders beside it, for other controls. */
 export function ListRow({
@@ -26,6 +29,7 @@ export function ListRow({
   ...containerProps
 }) {
   const { colors } = useAppTheme();
+  const { fontScale } = useWindowDimensions();
   const Container = onPress ? Touchable : View;
 
   return (
@@ -33,14 +37,16 @@ export function ListRow({
       <Container {...containerProps} onPress={onPress} style={styles.content}>
         {icon ? <IconCircle icon={icon} tone={isDestructive ? 'alert' : tone} /> : null}
         {left}
-        <View style={styles.texts}>
-          <Text variant="strong" color={isDestructive ? 'dangerText' : 'text'} style={titleStyle}>
-            {title}
-          </Text>
-          {detail ? <Text variant="detail">{detail}</Text> : null}
-          {children}
-        </View>
-        <Accessory>{right}</Accessory>
+        <Row isWrapping style={styles.body}>
+          <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+            <Text variant="strong" color={isDestructive ? 'dangerText' : 'text'} style={titleStyle}>
+              {title}
+            </Text>
+            {detail ? <Text variant="detail">{detail}</Text> : null}
+            {children}
+          </View>
+          <Accessory>{right}</Accessory>
+        </Row>
         {hasChevron && <Icon name="chevron-right" color={colors.textSecondary} />}
       </Container>
       {actions}
@@ -57,5 +63,6 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: 10,
   },
-  texts: { flex: 1 },
+  body: { flex: 1 },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ export { Chip } from './Chip';
 export { CodeField } from './CodeField';
 export { ConfirmDialog } from './ConfirmDialog';
 export { Dialog } from './Dialog';
+export { DialogHost } from './DialogHost';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';

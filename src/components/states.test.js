@@ -2,7 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Linking } from 'react-native';
 
 import { renderThemed } from '../../dev/testing/renderThemed';
-import { ConfirmDialog, ErrorBoundary, PermissionHint, QueryState, Text, Toast } from '.';
+import {
+  ConfirmDialog,
+  DialogHost,
+  ErrorBoundary,
+  PermissionHint,
+  QueryState,
+  Text,
+  Toast,
+} from '.';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -46,6 +54,22 @@ test('the Android back button cancels a dialog and stays on the screen', async (
 
   expect(isHandled).toBe(true);
   expect(handleCancel).toHaveBeenCalledTimes(1);
+});
+
+test('a dialog hides the screen behind it from screen readers until it closes', async () => {
+  const createScreen = (isVisible) => (
+    <DialogHost>
+      <Text>Children</Text>
+      <ConfirmDialog isVisible={isVisible} title="Delete Leo?" confirmLabel="Delete" />
+    </DialogHost>
+  );
+  renderThemed(createScreen(true));
+  await screen.findByText('Delete Leo?');
+  expect(screen.queryByText('Children')).toBeNull();
+
+  screen.rerender(createScreen(false));
+
+  expect(screen.getByText('Children')).toBeOnTheScreen();
 });
 
 test('a toast is announced', () => {

@@ -1,29 +1,13 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
+import { fonts } from './typography';
+
+export { fonts, maxFontScales, typography } from './typography';
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { input: 12, card: 20, pill: 999 };
 export const sizes = { touchTarget: 44, input: 48, button: 52 };
-
-// Each weight is its own family: Android ignores `fontWeight` for fonts loaded at run time.
-export const fonts = {
-  regular: 'Nunito_600SemiBold',
-  bold: 'Nunito_700Bold',
-  heavy: 'Nunito_800ExtraBold',
-};
-
-export const typography = {
-  title: { fontFamily: fonts.heavy, fontSize: 28, lineHeight: 34 },
-  heading: { fontFamily: fonts.heavy, fontSize: 21, lineHeight: 28 },
-  button: { fontFamily: fonts.heavy, fontSize: 17, lineHeight: 22 },
-  strong: { fontFamily: fonts.heavy, fontSize: 16, lineHeight: 21 },
-  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
-  label: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 19 },
-  detail: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },
-  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
-  badge: { fontFamily: fonts.heavy, fontSize: 13, lineHeight: 18 },
-  tab: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
-};
 
 export const sectionTones = {
   home: 'blue',

@@ -1,7 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { Portal } from 'react-native-paper';
 
-import { useAppTheme } from '../components';
+import { DialogHost, useAppTheme } from '../components';
 import { useAuthentication } from '../context/AuthenticationContext';
 import { IncidentBanner } from '../screens/activity/IncidentBanner';
 import { ConflictBanner } from '../screens/sync/ConflictBanner';
@@ -48,7 +47,7 @@ export function RootNavigator() {
   const { routes, banners } = ACCESS_LEVELS[accessLevel];
   const isSignInRequired = accessLevel === 'signedOut' && authentication.hasSessionExpired;
 
-  // The key drops the history at each gate. Portal.Host gives dialogs the app's contexts.
+  // The key drops the history at each gate. DialogHost gives dialogs the app's contexts.
   return (
     <NavigationContainer
       key={accessLevel}
@@ -56,7 +55,7 @@ export function RootNavigator() {
       initialState={isSignInRequired ? EXPIRED_SESSION_STATE : undefined}
       documentTitle={{ enabled: false }}
     >
-      <Portal.Host>
+      <DialogHost>
         <BannerHost
           banners={banners.map((Banner, index) => (
             <Banner key={index} />
@@ -64,7 +63,7 @@ export function RootNavigator() {
         >
           <RouteStack routes={routes} />
         </BannerHost>
-      </Portal.Host>
+      </DialogHost>
     </NavigationContainer>
   );
 }

@@ -25,7 +25,7 @@ const OUTCOME_NOTICES = {
 
 function getPurchaseNotice({ error, data: outcome }) {
   if (error) {
-    const title = 'The purchase didn’t go through';
+    const title = 'We couldn’t start your subscription';
     return { tone: 'alert', icon: 'error-outline', title, message: error.message };
   }
   return OUTCOME_NOTICES[outcome];

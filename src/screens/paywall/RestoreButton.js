@@ -1,25 +1,27 @@
-import { Button } from '../../components';
+import { Button, Notice } from '../../components';
 import { useAuthentication } from '../../context/AuthenticationContext';
 import { useToast } from '../../context/ToastContext';
 import { useRestorePurchase } from '../../hooks/useBilling';
 
 export function RestoreButton() {
   const { user } = useAuthentication();
-  const { showToast, showError } = useToast();
-  const { mutate, isPending } = useRestorePurchase();
-
-  function reportResult(isEntitled) {
-    if (!isEntitled) {
-      showToast(`We found no active subscription for ${user.email}.`);
-    }
-  }
+  const { showError } = useToast();
+  const { mutate, isPending, data: isEntitled } = useRestorePurchase();
 
   function restorePurchase() {
-    mutate(undefined, {
-      onSuccess: reportResult,
-      onError: (error) => showError(error, restorePurchase),
-    });
+    mutate(undefined, { onError: (error) => showError(error, restorePurchase) });
   }
 
-  return <Button variant="text" label="Restore" isLoading={isPending} onPress={restorePurchase} />;
+  return (
+    <>
+      {isEntitled === false && (
+        <Notice
+          isAlert
+          icon="info-outline"
+          message={`We found no active subscription for ${user.email}.`}
+        />
+      )}
+      <Button variant="text" label="Restore" isLoading={isPending} onPress={restorePurchase} />
+    </>
+  );
 }

@@ -36,19 +36,19 @@ export function DeleteAccountScreen() {
             icon="delete-forever"
             tone="alert"
             title="Everything is deleted"
-            detail="Your guide, photos, sitters and past sessions."
+            detail="Your guide, photos and history"
           />
           <ListRow
             icon="link-off"
             tone="alert"
             title="Your links stop working"
-            detail="Even for a sitter who is using one right now."
+            detail="Even if a sitter has one open"
           />
           <ListRow
             icon="credit-card"
             tone="warning"
             title="Billing is cancelled separately"
-            detail="If you subscribe, cancel where you bought it."
+            detail="Cancel where you subscribed"
           />
         </Card>
       }

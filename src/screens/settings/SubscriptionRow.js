@@ -1,23 +1,15 @@
 import { format } from 'date-fns';
 
-import { Badge, ListRow } from '../../components';
+import { ListRow } from '../../components';
 import { useAuthentication } from '../../context/AuthenticationContext';
 
 export function SubscriptionRow() {
   const { subscriptionStatus, subscriptionRenewsAt } = useAuthentication().user;
-  const isTrial = subscriptionStatus === 'trialing';
+  const statusLabel = subscriptionStatus === 'trialing' ? 'Free trial' : 'Active';
   // The app cannot know whether the parent has cancelled, so it promises no renewal.
   const detail = subscriptionRenewsAt
-    ? `${isTrial ? 'Free' : 'Paid'} until ${format(subscriptionRenewsAt, 'MMM d, yyyy')}`
-    : 'No end date';
+    ? `${statusLabel} through ${format(subscriptionRenewsAt, 'MMM d, yyyy')}`
+    : statusLabel;
 
-  return (
-    <ListRow
-      icon="verified"
-      tone="green"
-      title="Subscription"
-      detail={detail}
-      right={<Badge tone="green" label={isTrial ? 'Trial' : 'Active'} />}
-    />
-  );
+  return <ListRow icon="verified" tone="green" title="Subscription" detail={detail} />;
 }

@@ -9,6 +9,6 @@ export function OfflineBanner() {
   if (isOnline) {
     return null;
   }
-  const message = isEntitled ? 'Offline. Edits are sent when you reconnect.' : 'Offline';
+  const message = isEntitled ? 'Offline. Edits will be sent later.' : 'Offline';
   return <Notice isAlert tone="neutral" icon="cloud-off" message={message} />;
 }
