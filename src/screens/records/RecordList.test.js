@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { seedDemoGuide } from '../../../dev/seed/seedDemoFamily';
 import { fillInputs, openSection, pressButton } from '../../../dev/testing/guideActions';
@@ -60,7 +60,8 @@ test('a pet is added with a dated vaccine', async () => {
   await fillInputs({ Name: 'Biscuit', 'Vaccine name': 'Rabies' });
   await pressButton(/^Date given/);
   await fillInputs({ 'Date given': '2024-04-02' });
-  await pressButton(/^Done$/);
+  // The date picker's button follows the vaccine's own.
+  await fireEventAsync.press(screen.getAllByText('Done').at(-1));
   await pressButton('Save');
 
   await waitFor(async () =>
