@@ -6,9 +6,11 @@ import (
 	"time"
 )
 
+// PINLockoutDuration is how long a link refuses every PIN after five wrong ones.
+const PINLockoutDuration = 15 * time.Minute
+
 const (
 	maximumFailedPINCount = 5
-	pinLockoutDuration    = 15 * time.Minute
 	lockoutMailInterval   = 24 * time.Hour
 	invalidPINMessage     = "A PIN has 4 to 6 digits."
 )
@@ -81,7 +83,7 @@ func (g *PINGate) RecordFailure(now time.Time) (refusal *Error, isMailDue bool) 
 	if triesLeft := maximumFailedPINCount - g.FailedCount; triesLeft > 0 {
 		return newWrongPINError(triesLeft), false
 	}
-	g.LockedUntil = new(now.Add(pinLockoutDuration))
+	g.LockedUntil = new(now.Add(PINLockoutDuration))
 	g.LockoutCount++
 	isMailDue = g.LockoutMailedAt == nil || now.Sub(*g.LockoutMailedAt) >= lockoutMailInterval
 	if isMailDue {

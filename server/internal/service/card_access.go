@@ -49,9 +49,14 @@ func (a *CardAccess) GetLinkID() uuid.UUID {
 	return a.card.Link.ID
 }
 
-// GetEmergencyNumber returns the only fact that is available before the PIN.
+// GetEmergencyNumber returns the only part of the guide that is available before the PIN.
 func (a *CardAccess) GetEmergencyNumber() string {
 	return a.card.Snapshot.EmergencyNumber
+}
+
+// GetExpiresAt returns nil for a permanent link.
+func (a *CardAccess) GetExpiresAt() *time.Time {
+	return a.card.Link.ExpiresAt
 }
 
 // GetLockedUntil returns nil unless a lockout is in force.

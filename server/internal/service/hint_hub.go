@@ -14,7 +14,7 @@ const (
 	outgoingHintCapacity     = 4096
 	subscriptionHintCapacity = 16
 	// Past this count the oldest is closed, which is most likely a phone that lost its signal.
-	maximumSubscriptionsPerUser = 20
+	maximumSubscriptionsPerUser = 200
 )
 
 // HintSubscription is one device's stream of hints.
