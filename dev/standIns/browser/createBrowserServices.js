@@ -6,6 +6,12 @@ import { DateTimePicker, HtmlView } from './views';
 const SECRET_PREFIX = 'backsoon.secret.';
 const SAMPLE_CONTACT = { name: 'Priya Shah', phone: '(202) 555-0178' };
 
+// As on a phone, a multiline input grows, and a focused one shows its label and its error.
+const PHONE_INPUT_STYLE = `<style>
+  textarea { field-sizing: content; }
+  input, textarea { scroll-margin-block: 40px 56px; }
+</style>`;
+
 const secretStore = {
   getItem: async (name) => localStorage.getItem(SECRET_PREFIX + name),
   setItem: async (name, value) => localStorage.setItem(SECRET_PREFIX + name, value),
@@ -35,8 +41,7 @@ function isDenied(permission) {
 export function createBrowserServices() {
   window.backsoonSharedTexts = [];
   window.backsoonReminders = [];
-  // A multiline input grows with its text, as it does on a phone.
-  document.head.insertAdjacentHTML('beforeend', '<style>textarea{field-sizing:content}</style>');
+  document.head.insertAdjacentHTML('beforeend', PHONE_INPUT_STYLE);
 
   return {
     ...portableServices,

@@ -9,8 +9,8 @@ const PAPER_SIZES = {
   letter: { width: 612, height: 792 },
   a4: { width: 595, height: 842 },
 };
-// For iOS only. Android takes its margins from the document's @page rule.
-const MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+// 12 mm, for iOS only. Android takes the same margins from the document's @page rule.
+const MARGINS = { top: 34, right: 34, bottom: 34, left: 34 };
 
 function getPrintOptions({ html, paperSize }) {
   return { html, ...PAPER_SIZES[paperSize], margins: MARGINS };
