@@ -115,6 +115,17 @@ func (c *Client) SendRaw(method, path, contentType string, body io.Reader) *Resp
 	return response
 }
 
+// TrySend is Send for a server that may be gone. A request without an answer has the status 0.
+func (c *Client) TrySend(method, path string, body Object) *Response {
+	encoded, err := json.Marshal(body)
+	assert.NoError(c.server.t, err)
+	response := &Response{t: c.server.t}
+	if c.sendRequest(method, path, "application/json", bytes.NewReader(encoded), response) != nil {
+		response.Status = 0
+	}
+	return response
+}
+
 func (c *Client) sendRequest(method, path, contentType string, body io.Reader, response *Response) error {
 	request, err := http.NewRequest(method, c.server.URL+path, body)
 	if err != nil {

@@ -14,6 +14,9 @@ func (s *Service) DeleteAccount(ctx context.Context, user model.User, password s
 		return err
 	}
 	err := s.store.Transaction(ctx, func(tx *storage.Store) error {
+		if err := lockUserWithSamePassword(ctx, tx, user); err != nil {
+			return err
+		}
 		// Counters are keyed by hashes, so the cascade does not reach them.
 		err := clearAttempts(ctx, tx, s.newSignInLimit(user.Email), s.newResetMailLimit(user.Email),
 			s.newPasswordCheckLimit(user.ID), s.newEmailChangeLimit(user.ID))
