@@ -1,10 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, ListRow, QueryState, Skeleton } from '../../components';
+import { Card, ListRow, QueryState, Skeleton, useAnnouncement } from '../../components';
 import { spacing } from '../../constants/theme';
 import { useLogEntries } from '../../hooks/useLogEntries';
 import { describePresence, getSubjectNames } from '../../utils/careSession';
+import { getEntryTitle } from '../../utils/logEntry';
 import { joinDetails } from '../../utils/text';
 import { NoteComposer } from './NoteComposer';
 import { SessionActions } from './SessionActions';
@@ -14,11 +16,20 @@ import { useEntryRows } from './useEntryRows';
 // Keeps the note field and further sessions within reach. The session's own screen lists the rest.
 const VISIBLE_ENTRY_COUNT = 12;
 
+/** Speaks the sitter's latest entry, unless it was already there when the session appeared. */
+function useEntryAnnouncement({ lastEntry }) {
+  const isFocused = useIsFocused();
+  const [initialEntryId] = useState(lastEntry?.id);
+  const isNew = lastEntry?.author === 'sitter' && lastEntry.id !== initialEntryId;
+  useAnnouncement(isFocused && isNew && `Logged: ${getEntryTitle(lastEntry)}`);
+}
+
 /** `isOneOfSeveral` adds the children's names, to tell simultaneous sessions apart. */
 export function LiveSession({ session, guide, timeContext, isOneOfSeveral }) {
   const navigation = useNavigation();
   const entriesQuery = useLogEntries(session, { isSubscribed: useIsFocused() });
   const { renderEntry, retractDialog } = useEntryRows(timeContext);
+  useEntryAnnouncement(session);
   const detail = joinDetails([
     isOneOfSeveral && getSubjectNames(session),
     describePresence(session, timeContext),

@@ -77,7 +77,7 @@ function PinReminder({ pin, sitter }) {
 }
 
 function ActiveLinkContent({ link, guide, pin, timeContext }) {
-  const { copyText } = useServices();
+  const { copyText, openSettings } = useServices();
   const { showToast, showError } = useToast();
   const { isGranted } = useReminderPermission();
   const sendLink = useSendLink(guide);
@@ -95,6 +95,7 @@ function ActiveLinkContent({ link, guide, pin, timeContext }) {
       <Button label="Copy link" icon="content-copy" variant="secondary" onPress={copyLink} />
       {link.expiresAt && isGranted === false && (
         <PermissionHint
+          onOpenSettings={openSettings}
           message={`Allow notifications to get a reminder ${EXPIRY_REMINDER_MINUTES} minutes before this link stops working.`}
         />
       )}

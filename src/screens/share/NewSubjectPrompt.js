@@ -34,7 +34,7 @@ function NewSubjectDialog({ subject, links, guide, timeContext, onAnswered }) {
   return (
     <ActionDialog
       title={`Add ${record.name} to your links?`}
-      message={`Your active links don’t show ${record.name} yet. Choose the ones that should.`}
+      message={`Your active links don’t show ${record.name} yet. Choose the ones that should. You can change this later in the Share tab.`}
       confirmLabel={selectedLinks.length > 1 ? 'Add to links' : 'Add to link'}
       cancelLabel="Not now"
       onConfirm={addToLinks}
