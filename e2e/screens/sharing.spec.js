@@ -66,8 +66,8 @@ test('the composer with invalid input', async ({ parent, createLink, openApp }) 
   await pickInstant(page, '22:30');
   await clickButton(page, /^Day you’re back/);
   await pickInstant(page, '2099-01-05');
-  await fillField(page, 'Phone there', '555-01');
   await page.getByRole('switch', { name: 'Staying somewhere else' }).click();
+  await fillField(page, 'Phone there', '555-01');
   await clickButton(page, 'Create link');
   await expectText(page, /^Add the address/);
   await captureScreen(page, 'sharing-composer-invalid');

@@ -22,7 +22,7 @@ const getWarning = (overrides) =>
 test('an early dose gets a warning that names the next time', () => {
   expect(getWarning({})).toEqual({
     title: 'This is too close to the last dose',
-    message: 'Last dose 6:00 PM, by a sitter. Next from tomorrow at 12:00 AM.',
+    message: 'Last dose 6:00\u00A0PM, by a sitter. Next from tomorrow at 12:00\u00A0AM.',
   });
 });
 
@@ -52,6 +52,6 @@ test("a sibling's same medicine is unaffected", () => {
 test("Monday's dose has its date on Thursday", () => {
   const thursday = { ...timeContext, now: new Date('2027-10-07T09:00:00-04:00') };
   expect(describeLastDose(doseStatus, thursday)).toBe(
-    'Last dose Mon, Oct 4 at 6:00 PM, by a sitter',
+    'Last dose Mon, Oct 4 at 6:00\u00A0PM, by a sitter',
   );
 });

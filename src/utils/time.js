@@ -32,7 +32,8 @@ function formatZoneSuffix(instant, { timeZone, deviceTimeZone }) {
 
 /** Returns "7:00 PM", or "7:00 PM CDT" when the device's UTC offset differs from the family's. */
 export function formatTime(instant, timeContext) {
-  const time = format(instant, 'h:mm a', { in: tz(timeContext.timeZone) });
+  // The no-break space keeps "PM" on the line of its digits.
+  const time = format(instant, 'h:mm\u00A0a', { in: tz(timeContext.timeZone) });
   return time + formatZoneSuffix(instant, timeContext);
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { Button, Notice, Text } from '../../components';
+import { Button, Text } from '../../components';
 import { ActionDialog } from '../../components/ActionDialog';
 import { useServices } from '../../context/ServicesContext';
 import { useGuide } from '../../hooks/useGuide';
@@ -12,6 +12,7 @@ import { findSitter } from '../../utils/shareLink';
 import { joinDetails } from '../../utils/text';
 import { formatTimestamp } from '../../utils/time';
 import { usePhoneActions } from '../sitters/usePhoneActions';
+import { IncidentAlert } from './IncidentAlert';
 
 function IncidentDialog({ incident, session, timeContext, onClose }) {
   const guide = useGuide().data;
@@ -70,21 +71,15 @@ export function IncidentBanner() {
   const otherCount = incidents.length - 1;
   return (
     <>
-      <Notice
-        tone="alert"
-        icon="warning"
+      <IncidentAlert
         title={getEntryTitle(incident) + (otherCount > 0 ? ` (+${otherCount} more)` : '')}
-        action={{ label: 'View', onPress: () => setOpenIncidentId(incident.id) }}
-        isAlert
-      >
-        <Text variant="detail" tone="alert" numberOfLines={1}>
-          {joinDetails([
-            formatTimestamp(incident.occurredAt, timeContext),
-            incident.dose && 'Rescue medicine',
-            incident.text,
-          ])}
-        </Text>
-      </Notice>
+        detail={joinDetails([
+          formatTimestamp(incident.occurredAt, timeContext),
+          incident.dose && 'Rescue medicine',
+          incident.text,
+        ])}
+        onView={() => setOpenIncidentId(incident.id)}
+      />
       {openIncident && (
         <IncidentDialog
           incident={openIncident}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Header, QueryState, Screen, Text } from '../../components';
+import { Header, QueryState, Screen, Text, useAppTheme } from '../../components';
 import { radius } from '../../constants/theme';
 import { useServices } from '../../context/ServicesContext';
 import { useDocumentHtml } from '../../hooks/useDocuments';
@@ -13,6 +13,7 @@ const CAPTIONS = {
 export function DocumentPreviewScreen({ navigation, route }) {
   const { documentType, request } = route.params;
   const { HtmlView } = useServices();
+  const { colors } = useAppTheme();
   const query = useDocumentHtml(documentType, request);
 
   return (
@@ -22,7 +23,7 @@ export function DocumentPreviewScreen({ navigation, route }) {
       </Text>
       <QueryState query={query}>
         {(html) => (
-          <View style={styles.frame}>
+          <View style={[styles.frame, { borderColor: colors.inputBorder }]}>
             <HtmlView html={html} title="Preview" />
           </View>
         )}
@@ -32,5 +33,5 @@ export function DocumentPreviewScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, borderRadius: radius.card, overflow: 'hidden' },
+  frame: { flex: 1, borderWidth: 1, borderRadius: radius.card, overflow: 'hidden' },
 });

@@ -27,7 +27,7 @@ export function ChangePinDialog({ link, onClose }) {
   return (
     <ActionDialog
       title="Change the PIN"
-      message="Everyone needs the new PIN, also a sitter who has the card open now."
+      message="Everyone needs the new PIN, even a sitter who has the card open now."
       confirmLabel="Save PIN"
       onConfirm={form.handleSubmit(savePin)}
       onCancel={onClose}

@@ -19,14 +19,6 @@ import { LockoutNotice } from './LockoutNotice';
 import { RevokeLinkDialog } from './RevokeLinkDialog';
 import { RunningLateDialog } from './RunningLateDialog';
 
-function describeLink(link, guide, timeContext) {
-  return joinDetails([
-    'Active',
-    link.sitterId && getIncludedNames(link, guide).join(', '),
-    link.expectedReturn && `back ${formatTimestamp(link.expectedReturn, timeContext)}`,
-  ]);
-}
-
 /** An active link. Without `canEdit` it offers only what needs no subscription. */
 export function LinkCard({ link, guide, timeContext, canEdit }) {
   const navigation = useNavigation();
@@ -39,7 +31,7 @@ export function LinkCard({ link, guide, timeContext, canEdit }) {
     <Card role="group" aria-label={title} style={styles.card}>
       <ListRow
         title={title}
-        detail={describeLink(link, guide, timeContext)}
+        detail={joinDetails(['Active', link.sitterId && getIncludedNames(link, guide).join(', ')])}
         icon="link"
         tone="blue"
         actions={
@@ -57,6 +49,9 @@ export function LinkCard({ link, guide, timeContext, canEdit }) {
           label={describeLastOpen(link, timeContext)}
           tone={link.lastOpenedAt ? 'green' : 'neutral'}
         />
+        {link.expectedReturn && (
+          <Badge label={`Back by ${formatTimestamp(link.expectedReturn, timeContext)}`} />
+        )}
       </LinkBadges>
       <LockoutNotice link={link} timeContext={timeContext} />
       {canEdit && (

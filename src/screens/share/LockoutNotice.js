@@ -19,7 +19,7 @@ export function LockoutNotice({ link, timeContext }) {
         tone="alert"
         icon="lock-clock"
         title={`Locked until ${formatTimestamp(link.lockedUntil, timeContext)}`}
-        message="Someone typed a wrong PIN five times."
+        message="After five wrong PINs"
         action={{ label: 'Unlock', onPress: unlockLink, isLoading: unlocking.isPending }}
         isAlert
       />

@@ -12,7 +12,7 @@ export function PinField({ form, ...codeFieldProps }) {
       value={field.value}
       onChange={field.onChange}
       error={fieldState.error?.message}
-      hint={`Keep this random one, or choose your own ${PIN_LENGTH.minimum} to ${PIN_LENGTH.maximum} digits.`}
+      hint={`Keep this one, or type your own ${PIN_LENGTH.minimum} to ${PIN_LENGTH.maximum} digits.`}
       {...codeFieldProps}
     />
   );

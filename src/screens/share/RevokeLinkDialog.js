@@ -15,7 +15,7 @@ export function RevokeLinkDialog({ link, title, onClose }) {
   return (
     <ActionDialog
       title="Revoke this link?"
-      message={`“${title}” stops working right away, also where it is already open. This can’t be undone.`}
+      message={`“${title}” stops working right away, even where it’s already open. This can’t be undone.`}
       confirmLabel="Revoke link"
       isDestructive
       onConfirm={handleConfirm}

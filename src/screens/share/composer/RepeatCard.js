@@ -11,6 +11,7 @@ function describeValues(values, guide) {
     findSitter(guide, values.sitterId)?.name,
     getIncludedNames(values, guide).join(', '),
     values.durationHours === null ? 'Permanent' : `${values.durationHours} h`,
+    values.sections.includes('household') && 'door codes',
     values.hasPin && 'new PIN',
     values.isCareElsewhere && `at ${values.careAddress}`,
   ]);

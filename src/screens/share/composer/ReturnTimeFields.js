@@ -2,7 +2,7 @@ import { addHours, isBefore, startOfHour } from 'date-fns';
 import { useWatch } from 'react-hook-form';
 
 import { Button, Notice } from '../../../components';
-import { isExpiringBeforeReturn } from '../../../utils/linkDuration';
+import { isExpiringBeforeReturn, suggestDurationHours } from '../../../utils/linkDuration';
 import { applyReturnDate, applyReturnTime, getCalendarDate } from '../../../utils/pickedTime';
 import { formatDate, formatDay, formatDayAndTime, formatTime } from '../../../utils/time';
 import { InstantField } from '../InstantField';
@@ -10,7 +10,15 @@ import { useSelectedExpiry } from './DurationCard';
 
 const DEFAULT_OUTING_HOURS = 4;
 
-function ReturnWarning({ form, link, expectedReturn, timeContext }) {
+function createDurationAction(expectedReturn, now, onChange) {
+  const durationHours = suggestDurationHours(expectedReturn, now);
+  return {
+    label: durationHours === null ? 'Make it permanent' : `Use ${durationHours} h`,
+    onPress: () => onChange({ durationHours }),
+  };
+}
+
+function ReturnWarning({ form, link, expectedReturn, timeContext, onChange }) {
   const expiry = useSelectedExpiry({ form, link, now: timeContext.now });
 
   if (isBefore(expectedReturn, timeContext.now)) {
@@ -23,7 +31,8 @@ function ReturnWarning({ form, link, expectedReturn, timeContext }) {
     <Notice
       icon="warning"
       title="The link would stop before you’re back"
-      message={`It stops working ${formatDayAndTime(expiry, timeContext)}. Choose a longer time under “How long?”`}
+      message={`It stops working ${formatDayAndTime(expiry, timeContext)}.`}
+      action={!link && createDurationAction(expectedReturn, timeContext.now, onChange)}
       isAlert
     />
   );
@@ -56,6 +65,7 @@ export function ReturnTimeFields({ form, link, timeContext, onChange }) {
             form={form}
             link={link}
             expectedReturn={expectedReturn}
+            onChange={onChange}
             timeContext={timeContext}
           />
           <Button variant="text" label="Remove return time" onPress={() => changeReturn(null)} />

@@ -15,7 +15,9 @@ import { useChildPhotoSource } from '../../../hooks/useChildPhoto';
 import { setMembership } from '../../../utils/composerValues';
 import { isSubjectIncluded, listSubjects } from '../../../utils/shareLink';
 
-function SubjectTile({ record, tone, isChecked, onChange }) {
+const TILES_PER_ROW = 3;
+
+function SubjectTile({ record, tone, isChecked, fillsRow, onChange }) {
   const { colors } = useAppTheme();
   const photoSource = useChildPhotoSource(record);
   return (
@@ -24,7 +26,11 @@ function SubjectTile({ record, tone, isChecked, onChange }) {
       aria-label={record.name}
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
-      style={[styles.tile, { borderColor: isChecked ? colors.accent : colors.divider }]}
+      style={[
+        styles.tile,
+        fillsRow && styles.filling,
+        { borderColor: isChecked ? colors.accent : colors.divider },
+      ]}
     >
       <Avatar name={record.name} source={photoSource} tone={tone} size={40} />
       <Text variant="strong" align="center" numberOfLines={2}>
@@ -59,6 +65,7 @@ export function SubjectsCard({ form, guide, onChange }) {
               key={subject.record.id}
               record={subject.record}
               tone={getAvatarTone(index)}
+              fillsRow={subjects.length <= TILES_PER_ROW}
               isChecked={isSubjectIncluded(subject, selection)}
               onChange={(isChecked) => changeSubject(subject, isChecked)}
             />
@@ -72,8 +79,7 @@ export function SubjectsCard({ form, guide, onChange }) {
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: {
-    flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '31%',
     maxWidth: '49%',
     alignItems: 'center',
     gap: spacing.xs,
@@ -81,5 +87,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.input + 2,
   },
+  filling: { flexGrow: 1 },
   mark: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });
