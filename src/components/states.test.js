@@ -65,7 +65,7 @@ test('a dialog hides the screen behind it from screen readers until it closes', 
   );
   renderThemed(createScreen(true));
   await screen.findByText('Delete Leo?');
-  expect(screen.queryByText('Children')).toBeNull();
+  expect(screen.queryByText('Children')).not.toBeOnTheScreen();
 
   screen.rerender(createScreen(false));
 

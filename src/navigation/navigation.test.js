@@ -32,7 +32,7 @@ test.each(['none', 'expired'])('the subscription status %p gets no tab', async (
 
   await screen.findByRole('button', { name: 'Restore' });
 
-  expect(screen.queryByRole('tab')).toBeNull();
+  expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
 });
 
 test('the system back button closes the top screen', async () => {
@@ -42,7 +42,7 @@ test('the system back button closes the top screen', async () => {
   const [, handleBackPress] = addListenerSpy.mock.lastCall;
   await act(async () => handleBackPress());
 
-  await waitFor(() => expect(screen.queryByText('Send one link')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Send one link')).not.toBeOnTheScreen());
   expect(screen.getByRole('tab', { name: 'Settings' })).toBeSelected();
 });
 

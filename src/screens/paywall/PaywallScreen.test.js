@@ -12,7 +12,9 @@ function renderPaywall(options) {
 test('the yearly plan is selected first and shows its savings', async () => {
   await renderPaywall();
 
-  expect(await screen.findByRole('radio', { name: /Yearly.*Save 33%/ })).toBeChecked();
+  const selectedPlan = await screen.findByRole('radio', { checked: true });
+
+  expect(selectedPlan).toHaveTextContent(/Yearly.*Save 33%/);
 });
 
 test('the button names the price of the selected plan', async () => {
@@ -40,7 +42,7 @@ test.each([
   await pressControl(/^Subscribe/);
 
   expect(await screen.findByText(expectedNotice)).toBeOnTheScreen();
-  expect(screen.queryByRole('tab')).toBeNull();
+  expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
 });
 
 test('Restore opens the app once the server has a subscription', async () => {

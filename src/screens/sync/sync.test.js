@@ -40,7 +40,7 @@ test('the Offline banner follows the connection', async () => {
 
   reconnect();
 
-  await waitFor(() => expect(screen.queryByText(/^Offline/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen());
 });
 
 test('a conflict shows both values', async () => {
@@ -59,7 +59,7 @@ test.each([
   await pressControl(choice);
 
   await screen.findByRole('tab', { name: 'Home' });
-  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Pending')).not.toBeOnTheScreen());
   expect((await parent.get('/v1/household')).address).toBe(expectedAddress);
 });
 
