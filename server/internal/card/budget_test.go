@@ -3,6 +3,7 @@ package card_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 )
@@ -74,10 +75,26 @@ func TestFullCardFitsOneRoundTrip(t *testing.T) {
 
 // BenchmarkOpenCard includes the queries, the compression and the client's own work.
 func BenchmarkOpenCard(b *testing.B) {
-	l := createFullFamily(b).createLink(nil)
+	f := createFullFamily(b)
+	l := f.createLink(nil)
 	l.sitter.Header.Set("Accept-Encoding", "gzip")
 
-	for b.Loop() {
-		l.get("").RequireStatus(http.StatusOK)
-	}
+	b.Run("cached", func(b *testing.B) {
+		for b.Loop() {
+			l.get("").RequireStatus(http.StatusOK)
+		}
+	})
+	b.Run("rendered", func(b *testing.B) {
+		for b.Loop() {
+			// Each minute has a new content version. Going back keeps the session from timing out.
+			f.server.Clock.Advance(-time.Minute)
+			l.get("").RequireStatus(http.StatusOK)
+		}
+	})
+	b.Run("not modified", func(b *testing.B) {
+		l.sitter.Header.Set("If-None-Match", l.get("/content").Header.Get("ETag"))
+		for b.Loop() {
+			l.get("/content").RequireStatus(http.StatusNotModified)
+		}
+	})
 }

@@ -25,7 +25,6 @@ type cardOptions struct {
 	IsPreview      bool
 	Message        string
 	draft          *logDraft
-	getPhotoURL    func(child model.SharedChild) template.URL
 }
 
 // cardPage is the data of the "card" template.
@@ -58,6 +57,7 @@ type cardPage struct {
 type outingView struct {
 	Return     *timeView
 	Detail     string
+	Phone      string
 	DialString string
 	Note       string
 }
@@ -70,7 +70,7 @@ type checkInView struct {
 	IsRepeat bool
 }
 
-func buildCardPage(view model.CardView, options cardOptions) cardPage {
+func buildCardPage(view model.CardView, options cardOptions, getPhotoURL photoURLGetter) cardPage {
 	view.Snapshot = distinguishNamesakes(view.Snapshot)
 	formatter := newTimeFormatter(view)
 	// The offline copy may be read on a later day.
@@ -108,10 +108,11 @@ func buildCardPage(view model.CardView, options cardOptions) cardPage {
 		return page
 	}
 	page.addSession(view, formatter)
+	page.Sections = sectionBuilder{view: view, formatter: formatter, getPhotoURL: getPhotoURL, masksCodes: true}.buildSections()
 	return page
 }
 
-// addSession fills in what the "session ended" page leaves out.
+// addSession fills in the parts that belong to a sitting.
 func (p *cardPage) addSession(view model.CardView, formatter timeFormatter) {
 	sitterName := ""
 	if session := view.Session; session != nil {
@@ -122,17 +123,17 @@ func (p *cardPage) addSession(view model.CardView, formatter timeFormatter) {
 	}
 	p.Greeting, p.Heading = buildHeader(sitterName, view.Snapshot)
 	p.IsExpiring = view.ExpiresAt != nil && view.ExpiresAt.Sub(view.Now) <= expiryWarningPeriod
-	p.Sections = sectionBuilder{view: view, formatter: formatter, getPhotoURL: p.getPhotoURL, masksCodes: true}.buildSections()
 	p.Entries, p.HasOlderEntries = buildEntries(view, formatter), view.HasOlderEntries
 	p.OpenIncident = findEntry(p.Entries, func(entry entryView) bool { return entry.IsOpenIncident })
 	p.LatestParentNote = findEntry(p.Entries, func(entry entryView) bool { return entry.IsParentNote })
 }
 
+// calculateLifetime counts from the end of the minute, since a cached page is served until then.
 func calculateLifetime(view model.CardView) time.Duration {
 	if view.ExpiresAt == nil {
 		return permanentLinkLifetime
 	}
-	return view.ExpiresAt.Sub(view.Now)
+	return view.ExpiresAt.Sub(view.Now.Truncate(time.Minute).Add(time.Minute))
 }
 
 func buildHeader(sitterName string, snapshot model.CardSnapshot) (greeting, heading string) {
@@ -153,7 +154,8 @@ func buildHeader(sitterName string, snapshot model.CardSnapshot) (greeting, head
 func buildOuting(outing model.Outing, formatter timeFormatter) *outingView {
 	row := outingView{
 		Return:     formatter.formatTime(outing.ExpectedReturn),
-		Detail:     joinFilled(" · ", outing.ParentLocation, getApplicableText(outing.VenuePhone)),
+		Detail:     strings.TrimSpace(outing.ParentLocation),
+		Phone:      getApplicableText(outing.VenuePhone),
 		DialString: model.GetDialString(outing.VenuePhone),
 		Note:       strings.TrimSpace(outing.Note),
 	}

@@ -12,6 +12,7 @@ import (
 type contactView struct {
 	Name       string
 	Detail     string
+	Phone      string
 	DialString string
 }
 
@@ -37,7 +38,7 @@ func listContact(name, role, phone string) []contactView {
 	if name == "" {
 		name, role = role, ""
 	}
-	return []contactView{{Name: name, Detail: joinFilled(" · ", role, phone), DialString: model.GetDialString(phone)}}
+	return []contactView{{Name: name, Detail: role, Phone: phone, DialString: model.GetDialString(phone)}}
 }
 
 func listVenue(outing model.Outing) []contactView {

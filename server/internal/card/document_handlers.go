@@ -26,8 +26,8 @@ func (h *handlers) renderCardPreview(c *echo.Context) error {
 	if err != nil {
 		return err
 	}
-	options := cardOptions{IsPreview: true, getPhotoURL: h.newPhotoInliner(c.Request().Context())}
-	return respondWithDocument(c, "card", buildCardPage(view, options))
+	page := buildCardPage(view, cardOptions{IsPreview: true}, h.newPhotoInliner(c.Request().Context()))
+	return respondWithDocument(c, "card", page)
 }
 
 func (h *handlers) renderPrintDocument(c *echo.Context) error {
@@ -47,7 +47,7 @@ func (h *handlers) renderPrintDocument(c *echo.Context) error {
 }
 
 // newPhotoInliner returns a function that embeds a child's photo, since a document may need no request.
-func (h *handlers) newPhotoInliner(ctx context.Context) func(child model.SharedChild) template.URL {
+func (h *handlers) newPhotoInliner(ctx context.Context) photoURLGetter {
 	deadline := time.Now().Add(photoTimeout)
 	return func(child model.SharedChild) template.URL {
 		photoContext, cancel := context.WithDeadline(ctx, deadline)

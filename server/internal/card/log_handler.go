@@ -48,7 +48,7 @@ func (h *handlers) submitLogForm(request linkRequest) error {
 		return readErr
 	}
 	form := request.getForm()
-	return request.respondWithCard(status, view, cardOptions{
+	page := request.buildCard(view, cardOptions{
 		EndedSessionID: findEndedSessionID(view, form.Get("sessionId")),
 		draft: &logDraft{
 			Type:       form.Get("type"),
@@ -59,6 +59,7 @@ func (h *handlers) submitLogForm(request linkRequest) error {
 			Problem:    api.ConvertError(err).Message,
 		},
 	})
+	return request.respondWithPage(status, pageKindCard, "card", page)
 }
 
 func (h *handlers) createEntryFromForm(request linkRequest) (model.LogEntry, error) {

@@ -2,17 +2,21 @@ package card
 
 import (
 	"html/template"
-	"slices"
 	"strings"
 
 	"backsoon/server/internal/model"
 )
 
-// With more printed lines than this, the emergency sheet needs smaller type to stay on one page.
+// The most lines that an emergency sheet holds on one Letter page, at each type size.
 const (
-	regularSheetLineLimit = 30
-	bytesPerPrintedLine   = 100
-	contactsPerPrintedRow = 3
+	largeTypeLineLimit   = 24
+	regularTypeLineLimit = 36
+)
+
+const (
+	bytesPerPrintedLine = 100
+	printedColumnCount  = 3
+	linesPerPrintedRow  = 3
 )
 
 // paperPage is the data of the "paper" template.
@@ -20,7 +24,7 @@ type paperPage struct {
 	Head      template.HTML
 	Title     string
 	Date      string
-	IsDense   bool
+	TypeSize  string
 	Emergency emergencyView
 	Codes     []detailView
 	Sections  []sectionView
@@ -31,11 +35,15 @@ func buildEmergencySheet(view model.CardView) paperPage {
 	if household := view.Snapshot.Household; household != nil {
 		page.Codes = builder.listEntryCodes(*household)
 	}
-	page.IsDense = estimateLineCount(page) > regularSheetLineLimit
+	if lineCount := estimateLineCount(page); lineCount <= largeTypeLineLimit {
+		page.TypeSize = "large"
+	} else if lineCount > regularTypeLineLimit {
+		page.TypeSize = "small"
+	}
 	return page
 }
 
-func buildFullGuide(view model.CardView, getPhotoURL func(child model.SharedChild) template.URL) paperPage {
+func buildFullGuide(view model.CardView, getPhotoURL photoURLGetter) paperPage {
 	page, builder := buildPaperPage(view, "Care guide")
 	builder.getPhotoURL = getPhotoURL
 	page.Sections = builder.buildSections()
@@ -52,6 +60,7 @@ func buildPaperPage(view model.CardView, title string) (paperPage, sectionBuilde
 	page := paperPage{
 		Head:      paperHead,
 		Title:     title,
+		TypeSize:  "regular",
 		Date:      formatter.now.Format(dateLayout),
 		Emergency: buildEmergencyView(view, formatter),
 	}
@@ -60,16 +69,16 @@ func buildPaperPage(view model.CardView, title string) (paperPage, sectionBuilde
 
 // estimateLineCount counts the lines of the sheet's parts that vary in length.
 func estimateLineCount(page paperPage) int {
-	lineCount := 3 * (len(page.Emergency.AllContacts) + contactsPerPrintedRow - 1) / contactsPerPrintedRow
+	lineCount := 0
+	for _, itemCount := range []int{len(page.Emergency.AllContacts), len(page.Emergency.Evacuation), len(page.Codes)} {
+		lineCount += linesPerPrintedRow * ((itemCount + printedColumnCount - 1) / printedColumnCount)
+	}
 	for _, patient := range page.Emergency.Patients {
 		// The heading and the callout's padding take two lines.
 		lineCount += 2 + countPrintedLines(patient.Allergies)
 		for _, fact := range patient.Facts {
 			lineCount += countPrintedLines(fact.Label + fact.Text)
 		}
-	}
-	for _, detail := range slices.Concat(page.Emergency.Evacuation, page.Codes) {
-		lineCount += 1 + countPrintedLines(detail.Text)
 	}
 	return lineCount
 }

@@ -1,8 +1,6 @@
 package card
 
 import (
-	"fmt"
-	"html/template"
 	"net/http"
 	"strconv"
 	"strings"
@@ -21,7 +19,7 @@ func (h *handlers) openCard(request linkRequest) error {
 	if err != nil {
 		return err
 	}
-	return request.respondWithCard(http.StatusOK, view, cardOptions{})
+	return h.respondWithCard(request, view, cardOptions{})
 }
 
 // getContent serves the card without starting a session. An unchanged card costs one query and no body.
@@ -50,7 +48,7 @@ func (h *handlers) getContent(request linkRequest) error {
 	if options.EndedSessionID != "" && request.QueryParam("logged") != "" {
 		options.Message = "Your entry was saved."
 	}
-	return request.respondWithCard(http.StatusOK, view, options)
+	return h.respondWithCard(request, view, options)
 }
 
 // findEndedSessionID returns pageSessionID if it names a session other than the live one, else "".
@@ -67,7 +65,7 @@ func (h *handlers) getOfflineCopy(request linkRequest) error {
 	if err != nil {
 		return err
 	}
-	return request.respondWithCard(http.StatusOK, view, cardOptions{IsOfflineCopy: true})
+	return h.respondWithCard(request, view, cardOptions{IsOfflineCopy: true})
 }
 
 // downloadEmergencySheet uses the offline allow-list, since the file outlives the link.
@@ -99,13 +97,4 @@ func (h *handlers) getPhoto(request linkRequest) error {
 
 func redirectToCard(request linkRequest) error {
 	return request.Redirect(http.StatusSeeOther, request.getCardPath()+"/content")
-}
-
-func (r linkRequest) respondWithCard(status int, view model.CardView, options cardOptions) error {
-	options.Path = r.getCardPath()
-	options.getPhotoURL = func(child model.SharedChild) template.URL {
-		// The query changes with the photo, which makes an open page load the new one.
-		return template.URL(fmt.Sprintf("%s/photos/%s?version=%s", options.Path, child.ID, child.PhotoID))
-	}
-	return r.respondWithPage(status, pageKindCard, "card", buildCardPage(view, options))
 }

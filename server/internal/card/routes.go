@@ -15,6 +15,7 @@ type handlers struct {
 	service     *service.Service
 	config      config.Config
 	crossOrigin *http.CrossOriginProtection
+	pages       pageCache
 }
 
 // RegisterRoutes adds the routes under /c/ and the document routes.

@@ -37,12 +37,14 @@ type detailView struct {
 	IsScreenOnly bool
 }
 
+// photoURLGetter is called for each child that has a photo, and may return "".
+type photoURLGetter func(child model.SharedChild) template.URL
+
 // sectionBuilder builds the guide's panels for a card or for paper.
 type sectionBuilder struct {
-	view      model.CardView
-	formatter timeFormatter
-	// getPhotoURL is called for each child that has a photo, and may return "".
-	getPhotoURL func(child model.SharedChild) template.URL
+	view        model.CardView
+	formatter   timeFormatter
+	getPhotoURL photoURLGetter
 	// masksCodes is false on paper, where nothing can be tapped.
 	masksCodes bool
 }

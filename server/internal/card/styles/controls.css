@@ -90,11 +90,29 @@ button:disabled {
   display: block;
   min-height: 48px;
   padding: 12px;
-  resize: vertical;
+  resize: none;
   width: 100%;
+}
+.field:focus-visible {
+  outline-offset: -1px;
+  outline-width: 2px;
+}
+/* The two gradients draw the arrow. */
+select.field {
+  appearance: none;
+  background-image:
+    linear-gradient(45deg, transparent 50%, currentColor 50%),
+    linear-gradient(-45deg, transparent 50%, currentColor 50%);
+  background-position:
+    right 18px center,
+    right 12px center;
+  background-repeat: no-repeat;
+  background-size: 6px 6px;
+  padding-right: 28px;
 }
 .field[aria-invalid='true'] {
   border: 2px solid var(--danger-text);
+  outline-color: var(--danger-text);
 }
 .error {
   color: var(--danger-text);

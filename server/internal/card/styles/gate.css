@@ -20,11 +20,21 @@
   min-height: 68px;
   text-align: center;
 }
+.gate .pin::placeholder {
+  color: var(--secondary-text);
+  font-size: 1rem;
+  letter-spacing: 0;
+}
+.gate h1,
+.gate .emergency-hint {
+  text-wrap: balance;
+}
 .gate .emergency-hint a {
   color: var(--alert);
   display: inline-block;
   font-weight: 700;
-  padding: 11px 8px;
+  margin: -11px -6px;
+  padding: 11px 6px;
 }
 .gate .undelivered {
   text-align: left;

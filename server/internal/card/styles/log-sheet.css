@@ -49,6 +49,13 @@
   height: 30px;
   width: 30px;
 }
+@media (max-height: 640px) {
+  .tile {
+    gap: 0;
+    min-height: 0;
+    padding: 6px 4px;
+  }
+}
 .medicine-option {
   border: 1px solid var(--border);
   border-radius: 12px;

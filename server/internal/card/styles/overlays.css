@@ -42,6 +42,7 @@
   position: fixed;
 }
 .toast p {
+  border: 1px solid var(--border);
   font-size: 1rem;
   padding: 14px 16px;
   text-align: center;
@@ -68,7 +69,7 @@
 .emergency-view {
   background: var(--emergency-page);
 }
-.emergency-view:target ~ .page {
+body:has(.emergency-view:target) .page {
   visibility: hidden;
 }
 .call-emergency {
@@ -81,10 +82,13 @@
   height: 28px;
   width: 28px;
 }
+.emergency-view .callout {
+  font-size: 1.0625rem;
+}
 .emergency-view .address {
   font-size: min(1.75rem, 12vw);
 }
 .emergency-view .cross-streets {
   color: inherit;
-  font-size: 1.125rem;
+  font-size: 1rem;
 }

@@ -34,6 +34,12 @@
   font-size: 0.9375rem;
   padding: 10px 12px;
 }
+.callout:not(.stack) > p + p {
+  margin-top: 6px;
+}
+.fact {
+  font-weight: 400;
+}
 .callout.row {
   gap: 8px;
 }
@@ -77,6 +83,10 @@
   min-height: 44px;
   text-decoration: none;
 }
+/* Moves to the next line whole, rather than breaking between its digits. */
+.phone {
+  display: inline-block;
+}
 .avatar {
   font-size: 22px;
   font-weight: 800;
@@ -116,7 +126,9 @@ details:not([open]) .when-revealed {
     monospace;
   white-space: pre-wrap;
 }
-.entry .stack,
+.entry .stack {
+  gap: 4px;
+}
 .medicine,
 .patient {
   gap: 8px;
@@ -171,6 +183,10 @@ main,
   .circle.decorative,
   .callout > .icon {
     display: none;
+  }
+  .phone {
+    color: var(--link);
+    text-decoration: underline;
   }
   .secret .revealed {
     padding-left: 0;

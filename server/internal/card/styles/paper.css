@@ -28,12 +28,13 @@
   .paper .emergency-number {
     padding: 4px;
   }
-  .paper .contacts {
+  .paper .columns {
+    break-inside: avoid;
     column-gap: 16px;
     display: grid;
     grid-template-columns: repeat(3, 1fr);
   }
-  .paper .contacts > li {
+  .paper .columns > li {
     border: 0;
     padding: 3px 0 !important;
   }
@@ -52,8 +53,11 @@
     height: 24px;
     width: 24px;
   }
-  /* Smaller type keeps a sheet with much text on one page. Past that it continues on a second. */
-  html:has(.is-dense) {
+  /* The type size follows the amount of text. Past the smallest, a sheet takes a second page. */
+  html:has(.type-large) {
+    font-size: 12.5pt;
+  }
+  html:has(.type-small) {
     font-size: 8.5pt;
     line-height: 1.25;
   }

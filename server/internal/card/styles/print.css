@@ -20,7 +20,8 @@
   }
   .column {
     max-width: none;
-    padding: 0;
+    /* A border on the very edge of the page area is cut off. */
+    padding: 2px;
   }
   /* Block layout breaks across pages more reliably than flex layout. */
   main.stack,
@@ -42,9 +43,17 @@
   .emergency-block {
     border: 2px solid var(--danger);
   }
+  .emergency-block .chip {
+    background: none;
+    color: var(--danger-text);
+    font-size: 1.3rem;
+  }
   .callout {
     border: 1px solid;
     padding: 5px 8px;
+  }
+  .callout:not(.stack) > p + p {
+    margin-top: 2px;
   }
   .list > * {
     padding: 4px 0;
@@ -55,7 +64,14 @@
   .secondary {
     font-size: 0.95rem;
   }
+  /* A section stays with its name where it fits one page. */
+  .section,
   .list > *,
+  .emergency-block .chip {
+    background: none;
+    color: var(--danger-text);
+    font-size: 1.3rem;
+  }
   .callout {
     break-inside: avoid;
   }

@@ -1,8 +1,6 @@
 {{define "card"}}
 {{template "head" .Head}}
 <body data-page="card" data-version="{{.Version}}" data-lifetime-seconds="{{.LifetimeSeconds}}" data-session-id="{{.SessionID}}" data-time-zone="{{.TimeZone}}" data-is-offline-copy="{{.IsOfflineCopy}}">
-{{template "icon-sprite"}}
-{{template "emergency-view" .}}
 <div id="page" class="page">
   <div id="connection" class="connection-banner" role="status" data-script-owned>
     <div class="column"{{if not .IsOfflineCopy}} hidden{{end}}>
@@ -23,12 +21,12 @@
     {{template "notices" .}}
     {{with .Outing}}{{template "outing" .}}{{end}}
     {{template "emergency-block" .Emergency}}
-    {{if .CheckIn}}{{template "check-in" .}}{{end}}
     {{if not .HasEnded}}
     <nav id="sections" class="wrap screen-only" aria-label="Sections">
       {{range .Sections}}<a class="chip" href="#{{.ID}}">{{.Title}}</a>{{end}}
       <a class="chip" href="#entries">So far</a>
     </nav>
+    {{if .CheckIn}}{{template "check-in" .}}{{end}}
     {{range .Sections}}{{template "section" .}}{{end}}
     {{template "entries" .}}
     {{end}}
@@ -50,6 +48,9 @@
     </div>
   </nav>
 </div>
+{{/* These follow the page, so that the first screen is in the first packets. */}}
+{{template "icon-sprite"}}
+{{template "emergency-view" .}}
 {{template "log-sheet" .}}
 {{if not .IsPreview}}
 {{template "toast"}}
@@ -63,12 +64,12 @@
 
 {{define "outing"}}
 <section id="outing" class="panel list" aria-label="The parent’s plans">
-  {{if or .Return .Detail}}
+  {{if or .Return .Detail .Phone}}
   {{if .DialString}}<a class="contact row" href="tel:{{.DialString}}">{{else}}<div class="contact row">{{end}}
     <span class="circle decorative">{{template "icon" "location"}}</span>
     <span class="grow">
       <strong>{{with .Return}}Back by {{template "time" .}}{{else}}Where the parent is{{end}}</strong>
-      <span class="secondary">{{.Detail}}</span>
+      {{template "detail-and-phone" .}}
     </span>
   {{if .DialString}}<span class="circle decorative">{{template "icon" "phone"}}</span></a>{{else}}</div>{{end}}
   {{end}}

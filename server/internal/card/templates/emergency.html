@@ -49,8 +49,8 @@
   {{end}}
 </div>
 {{end}}
-{{with .AllContacts}}<ul class="panel list contacts">{{range .}}{{template "contact" .}}{{end}}</ul>{{end}}
-{{with .Evacuation}}<ul class="panel list tone-teal">{{range .}}{{template "detail" .}}{{end}}</ul>{{end}}
+{{with .AllContacts}}<ul class="panel list columns">{{range .}}{{template "contact" .}}{{end}}</ul>{{end}}
+{{with .Evacuation}}<ul class="panel list columns tone-teal">{{range .}}{{template "detail" .}}{{end}}</ul>{{end}}
 {{end}}
 
 {{define "address"}}
@@ -69,4 +69,4 @@
 </div>
 {{end}}
 
-{{define "fact"}}<p class="lines"><strong>{{.Label}}:</strong> {{.Text}}</p>{{end}}
+{{define "fact"}}<p class="fact lines"><strong>{{.Label}}:</strong> {{.Text}}</p>{{end}}

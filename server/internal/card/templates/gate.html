@@ -13,7 +13,7 @@
   {{if eq .Kind "pin"}}
   <form class="panel stack" method="post" action="{{.Path}}/pin">
     <label class="visually-hidden" for="pin">PIN</label>
-    <input id="pin" class="field pin" name="pin" inputmode="numeric" autocomplete="one-time-code" placeholder="••••" maxlength="20" required autofocus{{if .PINProblem}} aria-invalid="true" aria-describedby="pin-error"{{end}}>
+    <input id="pin" class="field pin" name="pin" inputmode="numeric" autocomplete="one-time-code" placeholder="4 to 6 digits" maxlength="20" required autofocus{{if .PINProblem}} aria-invalid="true" aria-describedby="pin-error"{{end}}>
     {{with .PINProblem}}<p id="pin-error" class="error" role="alert">{{.}}</p>{{end}}
     <button class="button">Open the card</button>
   </form>

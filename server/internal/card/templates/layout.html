@@ -20,12 +20,14 @@
 
 {{define "toast"}}<div id="toast" class="toast column" role="status" data-script-owned></div>{{end}}
 
+{{define "detail-and-phone"}}<span class="secondary lines">{{.Detail}}{{if and .Detail .Phone}} · {{end}}<span class="phone">{{.Phone}}</span></span>{{end}}
+
 {{define "contact"}}
 <li>
   {{if .DialString}}<a class="contact row" href="tel:{{.DialString}}">{{else}}<div class="contact row">{{end}}
     <span class="grow">
       <strong>{{.Name}}</strong>
-      <span class="secondary lines">{{.Detail}}</span>
+      {{template "detail-and-phone" .}}
     </span>
   {{if .DialString}}<span class="circle decorative tone-blue">{{template "icon" "phone"}}</span></a>{{else}}</div>{{end}}
 </li>

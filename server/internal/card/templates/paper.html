@@ -1,7 +1,7 @@
 {{/* The emergency sheet, followed in the full guide by the card's sections. */}}
 {{define "paper"}}
 {{template "head" .Head}}
-<body class="paper{{if .IsDense}} is-dense{{end}}">
+<body class="paper type-{{.TypeSize}}">
 {{template "icon-sprite"}}
 <main class="column stack">
   <header class="page-header wrap">
@@ -12,7 +12,7 @@
   <h2 class="panel emergency-number"><a href="tel:{{.Number.DialString}}">In an emergency, call {{.Number.Name}}</a></h2>
   {{template "emergency-details" .}}
   {{end}}
-  {{with .Codes}}<ul class="panel list codes">{{range .}}{{template "detail" .}}{{end}}</ul>{{end}}
+  {{with .Codes}}<ul class="panel list columns">{{range .}}{{template "detail" .}}{{end}}</ul>{{end}}
   {{range .Sections}}{{template "section" .}}{{end}}
 </main>
 </body>
