@@ -1,17 +1,14 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-
-export async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
+import { fillField, pressControl } from './interactions';
 
 export function openSection(title) {
-  return pressButton(new RegExp(`^${title}, \\d+%`));
+  return pressControl(new RegExp(`^${title}, \\d+%`));
 }
 
-/** Types into each input, keyed by its label. In a dialog with the same label, the input is last. */
+/** Fills each input, keyed by its label. */
 export async function fillInputs(textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) {
-    const input = (await screen.findAllByLabelText(label)).at(-1);
-    await fireEventAsync.changeText(input, text);
+    await fillField(label, text);
   }
 }
+
+export { pressControl as pressButton };

@@ -1,6 +1,7 @@
 import { seedDemoGuide } from '../../dev/seed/seedDemoFamily';
+import { clickButton } from '../support/account';
 import { expect, test } from '../support/fixtures';
-import { fillInputs, getInput, getSectionTile, pressButton } from '../support/guide';
+import { fillInputs, getInput, getSectionTile } from '../support/guide';
 
 async function listRecords(parent, path) {
   return (await parent.get(path)).items;
@@ -8,7 +9,7 @@ async function listRecords(parent, path) {
 
 async function choosePhoto(page, buttonName) {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
+  await clickButton(page, buttonName);
   await (await fileChooser).setFiles('assets/icon.png');
 }
 
@@ -19,7 +20,7 @@ test('acceptance check 2: address and WiFi password give the Home ring 22%', asy
   const page = await openApp(parent);
   await getSectionTile(page, 'Home').click();
   await fillInputs(page, { Address: '418 Alder Street', 'WiFi password': 'maple-otter-27' });
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
   await expect(getSectionTile(page, 'Home')).toHaveAccessibleName('Home, 22%, Add cross streets');
   await expect
@@ -36,12 +37,12 @@ test('acceptance check 3: deleting the only child empties the list and the ring'
   await expect(getSectionTile(page, 'Children')).toContainText('13%');
 
   await getSectionTile(page, 'Children').click();
-  await pressButton(page, /^Leo/);
-  await pressButton(page, 'Delete child');
-  await pressButton(page.getByRole('dialog', { name: 'Delete Leo?' }), 'Delete');
+  await clickButton(page, /^Leo/);
+  await clickButton(page, 'Delete child');
+  await clickButton(page.getByRole('dialog', { name: 'Delete Leo?' }), 'Delete');
 
   await expect(page.getByText('No children yet')).toBeVisible();
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await expect(getSectionTile(page, 'Children')).toHaveAccessibleName('Children, 0%, Add a child');
   expect(await listRecords(parent, '/v1/children')).toEqual([]);
 });
@@ -52,9 +53,9 @@ test('acceptance check 9: an hourly rate of "abc" blocks the save with an error'
 }) => {
   const page = await openApp(parent);
   await page.getByRole('tab', { name: 'Sitters' }).click();
-  await pressButton(page, 'Add a sitter');
+  await clickButton(page, 'Add a sitter');
   await fillInputs(page, { Name: 'Maya', 'Hourly rate': 'abc' });
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
   await expect(page.getByText('Enter an amount, like 18 or 18.50.')).toBeVisible();
   await expect(getInput(page, 'Hourly rate')).toBeFocused();
@@ -65,28 +66,28 @@ test('acceptance check 9: an hourly rate of "abc" blocks the save with an error'
 test('saving scrolls to an invalid field that is off the screen', async ({ openApp, parent }) => {
   const page = await openApp(parent);
   await getSectionTile(page, 'Children').click();
-  await pressButton(page, 'Add a child');
+  await clickButton(page, 'Add a child');
   await fillInputs(page, { 'Pediatrician’s phone': '555 01', Name: 'Leo' });
   await expect(getInput(page, 'Pediatrician’s phone')).not.toBeInViewport();
 
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
   await expect(page.getByText('That looks short.')).toBeInViewport();
 });
 
 test('quick start saves each step and ends in the composer', async ({ openApp, parent }) => {
   const page = await openApp(parent);
-  await pressButton(page, 'Get started');
+  await clickButton(page, 'Get started');
   await fillInputs(page, { 'Your name': 'Dana', 'Your phone': '(202) 555-0142' });
-  await pressButton(page, 'Continue');
+  await clickButton(page, 'Continue');
   await fillInputs(page, { Address: '418 Alder Street' });
-  await pressButton(page, 'Continue');
+  await clickButton(page, 'Continue');
   await fillInputs(page, { Name: 'Leo', Allergies: 'Peanuts' });
-  await pressButton(page, 'Add another child');
+  await clickButton(page, 'Add another child');
   await expect(getInput(page, 'Name')).toBeEmpty();
   await fillInputs(page, { Name: 'Ava' });
   await page.getByRole('checkbox', { name: 'None for Allergies' }).click();
-  await pressButton(page, 'Continue to sharing');
+  await clickButton(page, 'Continue to sharing');
 
   await expect(page.getByRole('button', { name: 'Create link' })).toBeVisible();
   await expect(page.getByRole('checkbox', { name: /^Ava/ })).toBeChecked();
@@ -105,11 +106,11 @@ test('quick start saves each step and ends in the composer', async ({ openApp, p
 test('a photo chosen for a new child is uploaded with the child', async ({ openApp, parent }) => {
   const page = await openApp(parent);
   await getSectionTile(page, 'Children').click();
-  await pressButton(page, 'Add a child');
+  await clickButton(page, 'Add a child');
   await choosePhoto(page, 'Add photo');
   await expect(page.getByRole('button', { name: 'Edit photo' })).toBeVisible();
   await fillInputs(page, { Name: 'Leo' });
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
   await expect
     .poll(() => listRecords(parent, '/v1/children'))
@@ -124,12 +125,12 @@ test('removing a photo removes it from the server', async ({ openApp, parent }) 
   const getPhotoUrl = async () => (await parent.get(`/v1/children/${id}`)).photoUrl;
   const page = await openApp(parent);
   await getSectionTile(page, 'Children').click();
-  await pressButton(page, /^Leo/);
+  await clickButton(page, /^Leo/);
   await choosePhoto(page, 'Add photo');
   await expect.poll(getPhotoUrl).not.toBeNull();
 
-  await pressButton(page, 'Edit photo');
-  await pressButton(page, 'Remove photo');
+  await clickButton(page, 'Edit photo');
+  await clickButton(page, 'Remove photo');
 
   await expect.poll(getPhotoUrl).toBeNull();
 });
@@ -138,14 +139,14 @@ test('two children named Sam are edited separately', async ({ openApp, parent })
   const page = await openApp(parent);
   await getSectionTile(page, 'Children').click();
   for (const allergies of ['Peanuts', 'Milk']) {
-    await pressButton(page, 'Add a child');
+    await clickButton(page, 'Add a child');
     await fillInputs(page, { Name: 'Sam', Allergies: allergies });
-    await pressButton(page, 'Save');
+    await clickButton(page, 'Save');
   }
 
-  await pressButton(page, /^Sam.*Milk/);
+  await clickButton(page, /^Sam.*Milk/);
   await fillInputs(page, { Allergies: 'Milk, eggs' });
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
   await expect
     .poll(() => listRecords(parent, '/v1/children'))
@@ -159,10 +160,10 @@ test('editing a medicine keeps the id that its doses refer to', async ({ openApp
   const [leo] = (await seedDemoGuide(parent)).children;
   const page = await openApp(parent);
   await getSectionTile(page, 'Children').click();
-  await pressButton(page, /^Leo/);
-  await pressButton(page, /^Children's ibuprofen, 5 mL/);
+  await clickButton(page, /^Leo/);
+  await clickButton(page, /^Children's ibuprofen, 5 mL/);
   await fillInputs(page, { Dose: '7.5 mL' });
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
 
   await expect
     .poll(async () => (await parent.get(`/v1/children/${leo.id}`)).medicines)
@@ -173,13 +174,13 @@ for (const timezoneId of ['Pacific/Honolulu', 'Pacific/Auckland']) {
   test(`a birth date of March 1 stays March 1 in ${timezoneId}`, async ({ openApp, parent }) => {
     const page = await openApp(parent, { timezoneId });
     await getSectionTile(page, 'Children').click();
-    await pressButton(page, 'Add a child');
+    await clickButton(page, 'Add a child');
     await fillInputs(page, { Name: 'Leo' });
-    await pressButton(page, /^Date of birth/);
+    await clickButton(page, /^Date of birth/);
     await fillInputs(page, { 'Date of birth': '2023-03-01' });
-    await pressButton(page, 'Done');
+    await clickButton(page, 'Done');
     await expect(page.getByText('March 1, 2023')).toBeVisible();
-    await pressButton(page, 'Save');
+    await clickButton(page, 'Save');
 
     await expect
       .poll(() => listRecords(parent, '/v1/children'))

@@ -1,7 +1,8 @@
 import { createDemoLink, logDemoEntries, seedDemoGuide } from '../../dev/seed/seedDemoFamily';
+import { clickButton } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { fillInputs, getInput, getSectionTile, pressButton } from '../support/guide';
+import { fillInputs, getInput, getSectionTile } from '../support/guide';
 
 /** Captures the screen once `text` shows on it. */
 async function captureWithText(page, text, name) {
@@ -19,7 +20,8 @@ async function openDemoSection({ openApp, parent }, title) {
 test('Home while loading and after a failure', async ({ openApp, parent }) => {
   const page = await openApp(parent);
   await expect(getSectionTile(page, 'Home')).toBeVisible();
-  await page.evaluate(() =>
+  // Each reload starts signed in, with no cached guide.
+  await page.addInitScript(() =>
     Object.keys(localStorage)
       .filter((key) => !key.includes('secret'))
       .forEach((key) => localStorage.removeItem(key)),
@@ -37,13 +39,13 @@ test('Home while loading and after a failure', async ({ openApp, parent }) => {
 test('empty Home and quick start', async ({ openApp, parent }) => {
   const page = await openApp(parent);
   await captureWithText(page, 'Start with your home', 'home-empty');
-  await pressButton(page, 'Get started');
+  await clickButton(page, 'Get started');
   await captureWithText(page, 'Step 1 of 3', 'quick-start-profile');
-  await pressButton(page, 'Skip');
+  await clickButton(page, 'Skip');
   await captureWithText(page, 'Step 2 of 3', 'quick-start-address');
-  await pressButton(page, 'Skip');
+  await clickButton(page, 'Skip');
   await fillInputs(page, { Name: 'Leo', Allergies: 'Peanuts' });
-  await pressButton(page, 'Add another child');
+  await clickButton(page, 'Add another child');
   await captureWithText(page, 'In your guide: Leo', 'quick-start-children');
 });
 
@@ -54,47 +56,47 @@ test('Home and a child during a live session', async ({ openApp, parent }) => {
   await captureWithText(page, 'Maya is with Leo and Ava', 'home');
   await getSectionTile(page, 'Children').click();
   await captureWithText(page, 'Allergies: Peanuts', 'children');
-  await pressButton(page, /^Leo/);
+  await clickButton(page, /^Leo/);
   await captureWithText(page, 'Log a dose', 'child');
 });
 
 test('a child with an error, a draft and a deletion', async ({ openApp, parent }) => {
   const page = await openDemoSection({ openApp, parent }, 'Children');
-  await pressButton(page, /^Ava/);
+  await clickButton(page, /^Ava/);
   await fillInputs(page, { 'Pediatrician’s phone': '555 01' });
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await captureWithText(page, 'That looks short', 'child-invalid');
-  await pressButton(page, 'Back');
-  await pressButton(page, /^Ava/);
+  await clickButton(page, 'Back');
+  await clickButton(page, /^Ava/);
   await captureWithText(page, 'We kept your changes', 'child-draft');
-  await pressButton(page, 'Delete child');
+  await clickButton(page, 'Delete child');
   await captureWithText(page, 'Delete Ava?', 'child-delete');
 });
 
 test('a new sibling', async ({ openApp, parent }) => {
   const page = await openDemoSection({ openApp, parent }, 'Children');
-  await pressButton(page, 'Add a child');
+  await clickButton(page, 'Add a child');
   await captureWithText(page, 'Copy from a sibling', 'child-new');
   await page.evaluate(() => (window.backsoonDeniedPermissions = ['photos']));
-  await pressButton(page, 'Add photo');
+  await clickButton(page, 'Add photo');
   await captureWithText(page, 'Open Settings', 'child-photo-denied');
-  await pressButton(page, 'Add a medicine');
+  await clickButton(page, 'Add a medicine');
   await captureWithText(page, 'Medicine name', 'child-medicine');
 });
 
 test('an edit made offline', async ({ openApp, parent }) => {
   const page = await openDemoSection({ openApp, parent }, 'Children');
-  await pressButton(page, /^Ava/);
+  await clickButton(page, /^Ava/);
   await page.context().setOffline(true);
   await fillInputs(page, { 'Bedtime routine': 'Two songs' });
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(page.getByRole('button', { name: /^Ava.*Pending/ })).toBeVisible();
   await captureScreen(page, 'guide-children-pending');
-  await pressButton(page, /^Ava/);
+  await clickButton(page, /^Ava/);
   await captureWithText(page, 'Add photo', 'child-pending');
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await expect(getInput(page, 'Name')).toBeHidden();
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await expect(getSectionTile(page, 'Children')).toContainText('Pending');
   await captureScreen(page, 'guide-home-pending');
 });
@@ -107,7 +109,7 @@ test('very long content', async ({ openApp, parent }) => {
   await captureWithText(page, name, 'home-long');
   await getSectionTile(page, 'Children').click();
   await captureWithText(page, 'Allergies:', 'children-long');
-  await pressButton(page, /^Maximiliana/);
+  await clickButton(page, /^Maximiliana/);
   await captureWithText(page, 'Add photo', 'child-long');
 });
 
@@ -120,14 +122,14 @@ test('empty sections', async ({ openApp, parent }) => {
   ]) {
     await getSectionTile(page, title).click();
     await captureWithText(page, text, name);
-    await pressButton(page, 'Back');
+    await clickButton(page, 'Back');
   }
 });
 
 test('Home and Health & Safety editors', async ({ openApp, parent }) => {
   const page = await openDemoSection({ openApp, parent }, 'Home');
   await captureWithText(page, 'Where you live', 'household');
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await getSectionTile(page, 'Health & Safety').click();
   await captureWithText(page, 'If there is a fire', 'safety');
 });
@@ -135,19 +137,19 @@ test('Home and Health & Safety editors', async ({ openApp, parent }) => {
 test('Contacts', async ({ openApp, parent }) => {
   const page = await openDemoSection({ openApp, parent }, 'Contacts');
   await captureWithText(page, 'Minh Nguyen', 'contacts');
-  await pressButton(page, 'Reorder');
+  await clickButton(page, 'Reorder');
   await captureWithText(page, 'Done', 'contacts-reorder');
-  await pressButton(page, 'Add urgent care');
+  await clickButton(page, 'Add urgent care');
   await captureWithText(page, 'Type', 'facility-new');
 });
 
 test('Pets and Activities', async ({ openApp, parent }) => {
   const page = await openDemoSection({ openApp, parent }, 'Activities');
   await captureWithText(page, 'Library story time', 'activities');
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await getSectionTile(page, 'Pets').click();
   await captureWithText(page, 'Beagle', 'pets');
-  await pressButton(page, /^Biscuit/);
+  await clickButton(page, /^Biscuit/);
   await captureWithText(page, 'Daily care', 'pet');
 });
 
@@ -156,9 +158,9 @@ test('Sitters', async ({ openApp, parent }) => {
   const page = await openApp(parent);
   await page.getByRole('tab', { name: 'Sitters' }).click();
   await captureWithText(page, 'Grandma Ruth', 'sitters');
-  await pressButton(page, /^Maya/);
+  await clickButton(page, /^Maya/);
   await captureWithText(page, 'Hours and pay', 'sitter');
-  await pressButton(page, /^Edit details/);
+  await clickButton(page, /^Edit details/);
   await captureWithText(page, 'Hourly rate', 'sitter-editor');
 });
 
@@ -167,8 +169,8 @@ test('a first sitter without access to contacts', async ({ openApp, parent }) =>
   await page.getByRole('tab', { name: 'Sitters' }).click();
   await captureWithText(page, 'No sitters yet', 'sitters-empty');
   await page.evaluate(() => (window.backsoonDeniedPermissions = ['contacts']));
-  await pressButton(page, 'Add a sitter');
-  await pressButton(page, 'Import from contacts');
+  await clickButton(page, 'Add a sitter');
+  await clickButton(page, 'Import from contacts');
   await captureWithText(page, 'Open Settings', 'sitter-contacts-denied');
 });
 
@@ -176,9 +178,9 @@ test('Profile', async ({ openApp, parent }) => {
   await seedDemoGuide(parent);
   const page = await openApp(parent);
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await pressButton(page, /^Dana/);
+  await clickButton(page, /^Dana/);
   await captureWithText(page, 'Emergency services', 'profile');
-  await pressButton(page, /^Home time zone/);
+  await clickButton(page, /^Home time zone/);
   await fillInputs(page, { 'Search by name or country': 'austral' });
   await captureWithText(page, 'Sydney', 'profile-time-zone');
 });

@@ -3,7 +3,8 @@ import { RefreshControl } from 'react-native';
 
 import { seedDemoGuide } from '../../../dev/seed/seedDemoFamily';
 import { respondWith } from '../../../dev/testing/createTestApi';
-import { fillInputs, openSection, pressButton } from '../../../dev/testing/guideActions';
+import { fillInputs, openSection } from '../../../dev/testing/guideActions';
+import { pressControl } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const findTile = (name) => screen.findByRole('button', { name });
@@ -29,7 +30,7 @@ test('a tile is pending until its edit reaches the server', async () => {
   await openSection('Home');
   act(() => services.network.setIsOnline(false));
   await fillInputs({ Address: '418 Alder Street' });
-  await pressButton('Save');
+  await pressControl('Save');
   expect(await findTile('Home, 11%, Add cross streets, Pending')).toBeOnTheScreen();
 
   act(() => services.network.setIsOnline(true));

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillInputs, pressButton } from '../../../dev/testing/guideActions';
+import { fillInputs } from '../../../dev/testing/guideActions';
+import { pressControl } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 async function skipToStep(stepNumber) {
-  await pressButton('Get started');
+  await pressControl('Get started');
   for (let current = 1; current < stepNumber; current += 1) {
     await screen.findByText(`Step ${current} of 3`);
-    await pressButton('Skip');
+    await pressControl('Skip');
   }
   await screen.findByText(`Step ${stepNumber} of 3`);
 }
@@ -18,7 +19,7 @@ test('skipping every step ends in the composer', async () => {
   await renderApp();
   await skipToStep(3);
 
-  await pressButton('Skip');
+  await pressControl('Skip');
 
   expect(await findComposer()).toBeOnTheScreen();
 });
@@ -28,7 +29,7 @@ test('an invalid phone keeps the step open', async () => {
   await skipToStep(1);
 
   await fillInputs({ 'Your phone': '555 01' });
-  await pressButton('Continue');
+  await pressControl('Continue');
 
   expect(await screen.findByText(/That looks short/)).toBeOnTheScreen();
   expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
@@ -38,10 +39,10 @@ test('the empty form after "Add another child" does not block continuing', async
   await renderApp();
   await skipToStep(3);
   await fillInputs({ Name: 'Leo' });
-  await pressButton('Add another child');
+  await pressControl('Add another child');
   await screen.findByText('In your guide: Leo');
 
-  await pressButton('Continue to sharing');
+  await pressControl('Continue to sharing');
 
   expect(await findComposer()).toBeOnTheScreen();
 });

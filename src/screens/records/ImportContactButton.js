@@ -6,7 +6,7 @@ import { useToast } from '../../context/ToastContext';
 
 /** Fills the form's name and phone from the device's contacts. */
 export function ImportContactButton({ form }) {
-  const { pickContact } = useServices();
+  const { openSettings, pickContact } = useServices();
   const { showError } = useToast();
   const [isDenied, setIsDenied] = useState(false);
 
@@ -27,7 +27,10 @@ export function ImportContactButton({ form }) {
         onPress={() => pickContact().then(applyContact, showError)}
       />
       {isDenied && (
-        <PermissionHint message="Allow access to your contacts, or type the details below." />
+        <PermissionHint
+          onOpenSettings={openSettings}
+          message="Allow access to your contacts, or type the details below."
+        />
       )}
     </>
   );

@@ -20,7 +20,7 @@ export function PhotoCard({
   unsavedPhotoUri,
   onUnsavedPhotoChange,
 }) {
-  const { pickPhoto } = useServices();
+  const { openSettings, pickPhoto } = useServices();
   const { showError } = useToast();
   const { setPhoto, removePhoto } = useChildPhotoActions();
   const savedPhotoSource = useChildPhotoSource(record);
@@ -71,7 +71,12 @@ export function PhotoCard({
           onPress={() => (hasPhoto ? setIsMenuOpen(true) : runAction(choosePhoto))}
         />
       </Row>
-      {isDenied && <PermissionHint message="Allow access to your photos to add one." />}
+      {isDenied && (
+        <PermissionHint
+          onOpenSettings={openSettings}
+          message="Allow access to your photos to add one."
+        />
+      )}
       <Dialog
         isVisible={isMenuOpen}
         title={name ? `${name}’s photo` : 'Photo'}

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { respondWith } from '../../../dev/testing/createTestApi';
-import { fillInputs, openSection, pressButton } from '../../../dev/testing/guideActions';
+import { fillInputs, openSection } from '../../../dev/testing/guideActions';
+import { pressControl } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openHousehold(options) {
@@ -20,7 +21,7 @@ function expectHousehold(parent, expected) {
 test('a cleared field is cleared on the server', async () => {
   const { parent } = await openHousehold();
   await fillInputs({ 'Alarm code': '' });
-  await pressButton('Save');
+  await pressControl('Save');
 
   await expectHousehold(parent, { address: '418 Alder St', alarmCode: '' });
 });
@@ -38,7 +39,7 @@ test('over-limit text is refused and kept whole', async () => {
   const text = 'a'.repeat(201);
   await openHousehold();
   await fillInputs({ 'WiFi name': text });
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Use at most 200 characters. This has 201.')).toBeOnTheScreen();
   expect(screen.getByLabelText('WiFi name')).toHaveDisplayValue(text);
@@ -48,7 +49,7 @@ test('saving keeps a field that another device changed while the form was open',
   const { parent } = await openHousehold();
   await fillInputs({ 'Gate code': '1942' });
   await parent.put('/v1/household', { address: '418 Alder St', alarmCode: '2580' });
-  await pressButton('Save');
+  await pressControl('Save');
 
   await expectHousehold(parent, { gateCode: '1942', alarmCode: '2580' });
 });
@@ -59,7 +60,7 @@ test('a server refusal shows beside its field', async () => {
   const { api } = await openHousehold();
   api.handlers.updateHousehold = refusal;
   await fillInputs({ 'Gate code': '1942' });
-  await pressButton('Save');
+  await pressControl('Save');
   await waitFor(() => expect(refusal).toHaveBeenCalled());
 
   await openSection('Home');
@@ -72,7 +73,7 @@ describe('a draft', () => {
   async function reopenWithDraft() {
     await openHousehold();
     await fillInputs({ Address: '9 Birch Road' });
-    await pressButton('Back');
+    await pressControl('Back');
     await waitFor(() => expect(screen.queryByLabelText('Address')).toBeNull());
     await openSection('Home');
     await screen.findByLabelText('Address');
@@ -93,11 +94,11 @@ describe('a draft', () => {
   test('can be discarded', async () => {
     await reopenWithDraft();
 
-    await pressButton('Discard');
-    await pressButton('Discard changes');
+    await pressControl('Discard');
+    await pressControl('Discard changes');
     expect(await screen.findByDisplayValue('418 Alder St')).toBeOnTheScreen();
 
-    await pressButton('Back');
+    await pressControl('Back');
     await reopenEditor();
     expect(screen.queryByText(/We kept your changes/)).toBeNull();
   });
@@ -105,7 +106,7 @@ describe('a draft', () => {
   test('is gone after saving', async () => {
     await reopenWithDraft();
 
-    await pressButton('Save');
+    await pressControl('Save');
     await reopenEditor();
 
     expect(screen.queryByText(/We kept your changes/)).toBeNull();
@@ -117,11 +118,11 @@ test('cancelling a deletion keeps the record', async () => {
     seed: (client) => client.post('/v1/activities', { title: 'Library' }),
   });
   await openSection('Activities');
-  await pressButton(/^Library/);
-  await pressButton('Delete activity');
+  await pressControl(/^Library/);
+  await pressControl('Delete activity');
   expect(await screen.findByText('Delete Library?')).toBeOnTheScreen();
 
-  await pressButton('Cancel');
+  await pressControl('Cancel');
 
   expect(screen.getByDisplayValue('Library')).toBeOnTheScreen();
   expect((await parent.get('/v1/activities')).items).toHaveLength(1);
@@ -130,7 +131,7 @@ test('cancelling a deletion keeps the record', async () => {
 test('a repeated tap on Save adds one record', async () => {
   const { parent } = await renderApp();
   await openSection('Activities');
-  await pressButton('Add an activity');
+  await pressControl('Add an activity');
   await fillInputs({ 'Activity or outing': 'Library' });
   const saveButton = screen.getByRole('button', { name: 'Save' });
 
@@ -153,12 +154,12 @@ test('the profile’s time zone is found by a city’s name', async () => {
         emergencyNumber: '911',
       }),
   });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
-  await pressButton(/^Dana/);
-  await pressButton(/^Home time zone/);
+  await pressControl('Settings', 'tab');
+  await pressControl(/^Dana/);
+  await pressControl(/^Home time zone/);
   await fillInputs({ 'Search by name or country': 'houston' });
-  fireEvent.press(await screen.findByRole('radio', { name: /^Chicago/ }));
-  await pressButton('Save');
+  await pressControl(/^Chicago/, 'radio');
+  await pressControl('Save');
 
   await waitFor(async () =>
     expect((await parent.get('/v1/profile')).timeZone).toBe('America/Chicago'),

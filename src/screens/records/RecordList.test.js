@@ -1,7 +1,8 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { seedDemoGuide } from '../../../dev/seed/seedDemoFamily';
-import { fillInputs, openSection, pressButton } from '../../../dev/testing/guideActions';
+import { fillInputs, openSection } from '../../../dev/testing/guideActions';
+import { pressControl } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 async function openContacts() {
@@ -21,8 +22,8 @@ function expectContactOrder(parent, expectedNames) {
 test('moving a contact up changes the calling order', async () => {
   const parent = await openContacts();
 
-  await pressButton('Reorder');
-  await pressButton('Move Minh Nguyen up');
+  await pressControl('Reorder');
+  await pressControl('Move Minh Nguyen up');
 
   await expectContactOrder(parent, ['Minh Nguyen', 'Ruth']);
   expect(screen.getByRole('button', { name: 'Move Minh Nguyen up' })).toBeDisabled();
@@ -31,9 +32,9 @@ test('moving a contact up changes the calling order', async () => {
 test('a new contact is called last', async () => {
   const parent = await openContacts();
 
-  await pressButton('Add a contact');
+  await pressControl('Add a contact');
   await fillInputs({ Name: 'Ben', Phone: '202.555.0143' });
-  await pressButton('Save');
+  await pressControl('Save');
 
   await expectContactOrder(parent, ['Ruth', 'Minh Nguyen', 'Ben']);
 });
@@ -41,9 +42,9 @@ test('a new contact is called last', async () => {
 test('"Add urgent care" saves a facility of that kind', async () => {
   const parent = await openContacts();
 
-  await pressButton('Add urgent care');
+  await pressControl('Add urgent care');
   await fillInputs({ Name: 'QuickCare' });
-  await pressButton('Save');
+  await pressControl('Save');
 
   await waitFor(async () =>
     expect((await parent.get('/v1/medical-facilities')).items).toContainEqual(
@@ -55,14 +56,14 @@ test('"Add urgent care" saves a facility of that kind', async () => {
 test('a pet is added with a dated vaccine', async () => {
   const { parent } = await renderApp();
   await openSection('Pets');
-  await pressButton('Add a pet');
-  await pressButton('Add a vaccine');
+  await pressControl('Add a pet');
+  await pressControl('Add a vaccine');
   await fillInputs({ Name: 'Biscuit', 'Vaccine name': 'Rabies' });
-  await pressButton(/^Date given/);
-  await fillInputs({ 'Date given': '2024-04-02' });
-  // The date picker's button follows the vaccine's own.
-  await fireEventAsync.press(screen.getAllByText('Done').at(-1));
-  await pressButton('Save');
+  await pressControl(/^Date given/);
+  // The picker's dialog has the same label as its input.
+  await userEvent.paste(screen.getAllByLabelText('Date given').at(-1), '2024-04-02');
+  await pressControl('Done');
+  await pressControl('Save');
 
   await waitFor(async () =>
     expect((await parent.get('/v1/pets')).items).toMatchObject([

@@ -1,20 +1,20 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { seedDemoGuide } from '../../../dev/seed/seedDemoFamily';
-import { fillInputs, openSection, pressButton } from '../../../dev/testing/guideActions';
+import { fillInputs, openSection } from '../../../dev/testing/guideActions';
+import { pressControl } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 async function startNewChild(options) {
   const app = await renderApp(options);
   await openSection('Children');
-  await pressButton('Add a child');
+  await pressControl('Add a child');
   await fillInputs({ Name: 'Mia' });
   return app;
 }
 
 async function saveAndExpectChild(parent, expected) {
-  await pressButton('Save');
+  await pressControl('Save');
   await waitFor(async () =>
     expect((await parent.get('/v1/children')).items).toContainEqual(
       expect.objectContaining(expected),
@@ -25,7 +25,7 @@ async function saveAndExpectChild(parent, expected) {
 test('"None" on allergies sets the flag and leaves the text blank', async () => {
   const { parent } = await startNewChild();
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'None for Allergies' }));
+  await pressControl('None for Allergies', 'checkbox');
 
   await saveAndExpectChild(parent, { allergies: '', hasNoKnownAllergies: true });
 });
@@ -42,7 +42,7 @@ test('a weight with a decimal comma is saved with the chosen unit', async () => 
   const { parent } = await startNewChild();
 
   await fillInputs({ Weight: '12,5' });
-  fireEvent.press(screen.getByRole('radio', { name: 'Kilograms' }));
+  await pressControl('Kilograms', 'radio');
 
   await saveAndExpectChild(parent, { weight: 12.5, weightUnit: 'kg' });
 });
@@ -51,7 +51,7 @@ test('copying from a sibling fills empty routines and never medical facts', asyn
   const { parent } = await startNewChild({ seed: seedDemoGuide });
   await fillInputs({ 'Meal times': 'Bottle only' });
 
-  await pressButton('Copy from Leo');
+  await pressControl('Copy from Leo');
 
   await saveAndExpectChild(parent, {
     name: 'Mia',
@@ -67,9 +67,9 @@ test('copying from a sibling fills empty routines and never medical facts', asyn
 test('a medicine is saved with its limits', async () => {
   const { parent } = await startNewChild();
 
-  await pressButton('Add a medicine');
+  await pressControl('Add a medicine');
   await fillInputs({ 'Medicine name': 'Ibuprofen', 'Hours between doses, at least': '6' });
-  await pressButton('Done with this medicine');
+  await pressControl('Done with this medicine');
 
   expect(await screen.findByText('at least 6 hours apart')).toBeOnTheScreen();
   await saveAndExpectChild(parent, {
@@ -79,9 +79,9 @@ test('a medicine is saved with its limits', async () => {
 
 test('a medicine without a name blocks the save', async () => {
   await startNewChild();
-  await pressButton('Add a medicine');
+  await pressControl('Add a medicine');
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Enter the medicine’s name.')).toBeOnTheScreen();
 });
@@ -89,33 +89,33 @@ test('a medicine without a name blocks the save', async () => {
 test('removing a medicine keeps the others', async () => {
   const { parent, seedResult } = await renderApp({ seed: seedDemoGuide });
   await openSection('Children');
-  await pressButton(/^Leo/);
-  await pressButton(/^Children's ibuprofen, 5 mL/);
+  await pressControl(/^Leo/);
+  await pressControl(/^Children's ibuprofen, 5 mL/);
 
-  await pressButton('Remove medicine');
-  await pressButton('Remove');
+  await pressControl('Remove medicine');
+  await pressControl('Remove');
 
   const { id, name } = seedResult.children[0].medicines[1];
   await saveAndExpectChild(parent, { medicines: [expect.objectContaining({ id, name })] });
 });
 
 test('denied photo access leaves the photo blank and offers Settings', async () => {
-  await startNewChild({
+  const { services } = await startNewChild({
     services: { pickPhoto: async () => ({ status: 'denied' }) },
   });
 
-  await pressButton('Add photo');
-  await pressButton('Open Settings');
+  await pressControl('Add photo');
+  await pressControl('Open Settings');
 
   expect(screen.getByRole('button', { name: 'Add photo' })).toBeOnTheScreen();
-  expect(Linking.openSettings).toHaveBeenCalled();
+  expect(services.openSettings).toHaveBeenCalled();
 });
 
 test('an unreadable photo shows why', async () => {
   const message = 'That photo can’t be read.';
   await startNewChild({ services: { pickPhoto: () => Promise.reject(new Error(message)) } });
 
-  await pressButton('Add photo');
+  await pressControl('Add photo');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });

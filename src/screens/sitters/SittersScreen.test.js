@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillInputs, pressButton } from '../../../dev/testing/guideActions';
+import { fillInputs } from '../../../dev/testing/guideActions';
+import { pressControl } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
 const MAYA = { name: 'Maya', phone: '+1 (202) 555-0155', hourlyRate: 18.5 };
@@ -9,7 +10,7 @@ const seedMaya = (parent) => parent.post('/v1/sitters', MAYA);
 
 async function openSitters(options) {
   const app = await renderApp(options);
-  fireEvent.press(await screen.findByRole('tab', { name: 'Sitters' }));
+  await pressControl('Sitters', 'tab');
   return app;
 }
 
@@ -25,7 +26,7 @@ test.each([
 ])('"%s" opens %s', async (buttonName, expectedUrl) => {
   const { services } = await openSitters({ seed: seedMaya });
 
-  await pressButton(buttonName);
+  await pressControl(buttonName);
 
   expect(services.openUrl).toHaveBeenCalledWith(expectedUrl);
 });
@@ -41,12 +42,12 @@ test('a sitter without a phone has no Call button', async () => {
 test('a sitter is imported from the device’s contacts', async () => {
   const pickContact = async () => ({ status: 'picked', name: MAYA.name, phone: MAYA.phone });
   const { parent } = await openSitters({ services: { pickContact } });
-  await pressButton('Add a sitter');
+  await pressControl('Add a sitter');
 
-  await pressButton('Import from contacts');
+  await pressControl('Import from contacts');
   await screen.findByDisplayValue(MAYA.phone);
   await fillInputs({ 'Hourly rate': '$18.50' });
-  await pressButton('Save');
+  await pressControl('Save');
 
   await expectSitters(parent, [MAYA]);
 });
@@ -54,34 +55,34 @@ test('a sitter is imported from the device’s contacts', async () => {
 test('denied contacts access falls back to typing', async () => {
   const pickContact = async () => ({ status: 'denied' });
   const { parent } = await openSitters({ services: { pickContact } });
-  await pressButton('Add a sitter');
+  await pressControl('Add a sitter');
 
-  await pressButton('Import from contacts');
+  await pressControl('Import from contacts');
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
   await fillInputs({ Name: 'Maya' });
-  await pressButton('Save');
+  await pressControl('Save');
 
   await expectSitters(parent, [{ name: 'Maya' }]);
 });
 
 test('a sitter’s page shows an edit after saving', async () => {
   await openSitters({ seed: seedMaya });
-  await pressButton(/^Maya/);
-  await pressButton(/^Edit details/);
+  await pressControl(/^Maya/);
+  await pressControl(/^Edit details/);
 
   await fillInputs({ 'Hourly rate': '20' });
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('$20.00 an hour')).toBeOnTheScreen();
 });
 
 test('deleting a sitter returns to the list', async () => {
   await openSitters({ seed: seedMaya });
-  await pressButton(/^Maya/);
-  await pressButton(/^Edit details/);
+  await pressControl(/^Maya/);
+  await pressControl(/^Edit details/);
 
-  await pressButton('Delete sitter');
-  await pressButton('Delete');
+  await pressControl('Delete sitter');
+  await pressControl('Delete');
 
   expect(await screen.findByText('No sitters yet')).toBeOnTheScreen();
 });
