@@ -61,6 +61,16 @@ func TestPollDeliversARetractionAgain(t *testing.T) {
 	assert.Equal(t, sharingStartTime, entries[0].RetractedAt.MustGet())
 }
 
+func TestPollWithAnEmptyTimeListsEveryEntry(t *testing.T) {
+	f := startFamily(t)
+	link := f.shareChildren()
+	f.logNap(link)
+
+	response := f.parent.Get(formatSessionPath(link) + "/entries?after=").RequireStatus(http.StatusOK)
+
+	assert.Len(t, testserver.Decode[contract.LogEntryList](response).Items, 1)
+}
+
 func TestPollRefusesAMalformedTime(t *testing.T) {
 	f := startFamily(t)
 

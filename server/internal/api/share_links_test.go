@@ -61,6 +61,14 @@ func TestShareLinkRefusesInvalidFields(t *testing.T) {
 	}
 }
 
+func TestReturnTimeIsStoredInUTC(t *testing.T) {
+	f := startFamily(t)
+
+	link := f.createLink(testserver.Object{"expectedReturn": "2027-10-04T15:00:00-05:00"})
+
+	assert.Equal(t, sharingStartTime.Add(2*time.Hour), f.getLink(link).ExpectedReturn.MustGet())
+}
+
 func TestActiveLinkLimitIgnoresInactiveLinks(t *testing.T) {
 	f := startFamily(t)
 	f.createLink(testserver.Object{"durationHours": 4})

@@ -6,10 +6,8 @@ import (
 	"time"
 )
 
-// PINLockoutDuration is how long a link refuses every PIN after five wrong ones.
-const PINLockoutDuration = 15 * time.Minute
-
 const (
+	pinLockoutDuration    = 15 * time.Minute
 	maximumFailedPINCount = 5
 	lockoutMailInterval   = 24 * time.Hour
 	invalidPINMessage     = "A PIN has 4 to 6 digits."
@@ -83,7 +81,7 @@ func (g *PINGate) RecordFailure(now time.Time) (refusal *Error, isMailDue bool) 
 	if triesLeft := maximumFailedPINCount - g.FailedCount; triesLeft > 0 {
 		return newWrongPINError(triesLeft), false
 	}
-	g.LockedUntil = new(now.Add(PINLockoutDuration))
+	g.LockedUntil = new(now.Add(pinLockoutDuration))
 	g.LockoutCount++
 	isMailDue = g.LockoutMailedAt == nil || now.Sub(*g.LockoutMailedAt) >= lockoutMailInterval
 	if isMailDue {

@@ -99,6 +99,7 @@ func NewShareLink(userID uuid.UUID, input ShareLinkInput, guide Guide, now time.
 		NextSitterID:  input.SitterID,
 		CreatedAt:     now,
 	}
+	link.NextOuting.ExpectedReturn = normalizeTime(input.Outing.ExpectedReturn)
 	if input.DurationHours != nil {
 		link.ExpiresAt = new(now.Add(time.Duration(*input.DurationHours) * time.Hour))
 	}
@@ -114,7 +115,7 @@ func NewShareLink(userID uuid.UUID, input ShareLinkInput, guide Guide, now time.
 // ApplyUpdate changes everything in update but the PIN, which needs hashing.
 func (l *ShareLink) ApplyUpdate(update ShareLinkUpdate, guide Guide) error {
 	if update.ExpiresAt != nil && l.ExpiresAt != nil && update.ExpiresAt.After(*l.ExpiresAt) {
-		l.ExpiresAt = new(update.ExpiresAt.UTC().Truncate(time.Millisecond))
+		l.ExpiresAt = normalizeTime(update.ExpiresAt)
 	}
 
 	outing := &l.NextOuting
@@ -125,6 +126,7 @@ func (l *ShareLink) ApplyUpdate(update ShareLinkUpdate, guide Guide) error {
 	update.VenuePhone.ApplyTo(&outing.VenuePhone)
 	update.ExpectedReturn.ApplyTo(&outing.ExpectedReturn)
 	update.Note.ApplyTo(&outing.Note)
+	outing.ExpectedReturn = normalizeTime(outing.ExpectedReturn)
 
 	update.ChildIDs.ApplyTo(&l.Selection.ChildIDs)
 	update.PetIDs.ApplyTo(&l.Selection.PetIDs)
@@ -144,6 +146,14 @@ func (l *ShareLink) ApplyUpdate(update ShareLinkUpdate, guide Guide) error {
 	l.NextSitterID = update.SitterID.Value
 	_, err := guide.FindSitter(l.NextSitterID)
 	return err
+}
+
+// normalizeTime gives a client's time the form of the Clock's: UTC in whole milliseconds.
+func normalizeTime(value *time.Time) *time.Time {
+	if value == nil {
+		return nil
+	}
+	return new(value.UTC().Truncate(time.Millisecond))
 }
 
 func getIDOrGenerate(id *uuid.UUID) uuid.UUID {

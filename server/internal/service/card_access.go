@@ -54,11 +54,6 @@ func (a *CardAccess) GetEmergencyNumber() string {
 	return a.card.Snapshot.EmergencyNumber
 }
 
-// GetExpiresAt returns nil for a permanent link.
-func (a *CardAccess) GetExpiresAt() *time.Time {
-	return a.card.Link.ExpiresAt
-}
-
 // GetLockedUntil returns nil unless a lockout is in force.
 func (a *CardAccess) GetLockedUntil() *time.Time {
 	return a.card.Link.PIN.LockedUntil
