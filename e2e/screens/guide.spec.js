@@ -53,7 +53,7 @@ test('Home and a child during a live session', async ({ openApp, parent }) => {
   const guide = await seedDemoGuide(parent);
   await logDemoEntries(parent, guide, await createDemoLink(parent, guide));
   const page = await openApp(parent);
-  await captureWithText(page, 'Maya is with Leo and Ava', 'home');
+  await captureWithText(page, 'Maya is with Leo', 'home');
   await getSectionTile(page, 'Children').click();
   await captureWithText(page, 'Allergies: Peanuts', 'children');
   await clickButton(page, /^Leo/);

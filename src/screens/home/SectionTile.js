@@ -22,18 +22,21 @@ export function SectionTile({ section, percent, hint, index }) {
 
   return (
     <Tile index={index} aria-label={label.join(', ')} onPress={openSection} style={styles.tile}>
-      <Row isWrapping gap={0} style={styles.top}>
+      <Row isWrapping gap={spacing.xs} style={styles.top}>
         <ProgressRing percent={percent} tone={section.tone} icon={section.icon} size={RING_SIZE} />
-        <View style={styles.status}>
-          <Text variant="strong" tone={section.tone}>{`${percent}%`}</Text>
-          {isPending && <PendingBadge />}
-        </View>
+        <Text variant="strong" tone={section.tone}>{`${percent}%`}</Text>
       </Row>
       <View>
         <Text variant="strong">{section.title}</Text>
-        <Text variant="detail" numberOfLines={2}>
-          {hint}
-        </Text>
+        {isPending ? (
+          <Row>
+            <PendingBadge />
+          </Row>
+        ) : (
+          <Text variant="detail" numberOfLines={4}>
+            {hint}
+          </Text>
+        )}
       </View>
     </Tile>
   );
@@ -52,6 +55,5 @@ export function SectionTileSkeleton() {
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
   top: { alignItems: 'flex-start', justifyContent: 'space-between' },
-  status: { alignItems: 'flex-end', gap: spacing.xs },
   ringSkeleton: { borderRadius: radius.pill },
 });

@@ -92,6 +92,6 @@ export function PhotoCard({
 }
 
 const styles = StyleSheet.create({
-  identity: { flexGrow: 1, flexBasis: 152 },
+  identity: { flexGrow: 1, flexBasis: 136 },
   texts: { flex: 1 },
 });
