@@ -34,7 +34,9 @@ func validateRequests(route *routers.Route) echo.MiddlewareFunc {
 			input := &openapi3filter.RequestValidationInput{Request: c.Request(), Route: route, Options: validationOptions}
 			problems := model.FieldErrors{}
 			for _, parameter := range route.Operation.Parameters {
-				if openapi3filter.ValidateParameter(ctx, input, parameter.Value) != nil {
+				// An empty optional parameter, as in "?after=", counts as omitted.
+				isOmitted := !parameter.Value.Required && c.QueryParam(parameter.Value.Name) == ""
+				if !isOmitted && openapi3filter.ValidateParameter(ctx, input, parameter.Value) != nil {
 					problems.Add(parameter.Value.Name, invalidValueMessage)
 				}
 			}
