@@ -45,26 +45,17 @@ func (s *Service) hashMailedCode(mailID uuid.UUID, code string) []byte {
 	return s.keyring.Hash("mailed-code", mailID.String()+strings.Join(strings.Fields(code), ""))
 }
 
-// verifyMailedCode spends one try, and returns the mail that carried code. The
-// try commits with the network's count, so the request makes one write to disk
-// whether or not accountEmail has an account.
-func (s *Service) verifyMailedCode(ctx context.Context, accountEmail string, kind model.MailKind, code, clientAddress string) (model.Mail, error) {
-	networkLimit := s.newNetworkLimit(clientAddress)
-	var codeMail model.Mail
-	err := s.store.Transaction(ctx, func(tx *storage.Store) (err error) {
-		if err := s.countAttempt(ctx, tx, networkLimit); err != nil {
-			return err
+// verifyMailedCode spends one try, and returns the mail that carried code. A
+// wrong code also counts against clientAddress, which limits guessing across accounts.
+func (s *Service) verifyMailedCode(ctx context.Context, accountEmail string, kind model.MailKind, code, clientAddress string) (codeMail model.Mail, err error) {
+	err = s.limitFailures(ctx, func() (err error) {
+		codeMail, err = s.store.CountMailedCodeTry(ctx, accountEmail, kind, s.clock.Now())
+		if err == nil && !hmac.Equal(codeMail.CodeHash, s.hashMailedCode(codeMail.ID, code)) {
+			return errWrongMailedCode
 		}
-		codeMail, err = tx.CountMailedCodeTry(ctx, accountEmail, kind, s.clock.Now())
 		return err
-	})
-	if err != nil {
-		return model.Mail{}, err
-	}
-	if !hmac.Equal(codeMail.CodeHash, s.hashMailedCode(codeMail.ID, code)) {
-		return model.Mail{}, errWrongMailedCode
-	}
-	return codeMail, s.store.DecrementRateCounter(ctx, networkLimit.key)
+	}, s.newNetworkLimit(clientAddress))
+	return codeMail, err
 }
 
 // redeemMailedCode locks the code's user and uses the code up. Of two parallel calls, one fails.

@@ -11,50 +11,6 @@ import (
 
 const wrongPasswordMessage = "That password isn't right."
 
-// RequestPasswordReset mails a code if email has an account. The result and the
-// statements that run are the same if it has none.
-func (s *Service) RequestPasswordReset(ctx context.Context, email string) error {
-	email = model.NormalizeEmail(email)
-	problems := model.FieldErrors{}
-	problems.CheckEmail("email", email)
-	if err := problems.ToError(); err != nil {
-		return err
-	}
-	return s.queueCodeMail(ctx, email, model.MailPasswordReset, email, s.newResetMailLimit(email))
-}
-
-// ConfirmPasswordReset sets password, signs out every device and signs the caller in.
-func (s *Service) ConfirmPasswordReset(ctx context.Context, email, code, password, clientAddress string) (Authentication, error) {
-	email = model.NormalizeEmail(email)
-	// Checked first, so that a short password does not cost a try of the code.
-	problems := model.FieldErrors{}
-	problems.CheckPassword("password", password)
-	if err := problems.ToError(); err != nil {
-		return Authentication{}, err
-	}
-	codeMail, err := s.verifyMailedCode(ctx, email, model.MailPasswordReset, code, clientAddress)
-	if err != nil {
-		return Authentication{}, err
-	}
-	passwordHash, err := s.hashPassword(password)
-	if err != nil {
-		return Authentication{}, err
-	}
-	var authentication Authentication
-	err = s.commitWithMail(ctx, func(tx *storage.Store) error {
-		user, err := redeemMailedCode(ctx, tx, codeMail)
-		if err != nil {
-			return err
-		}
-		if err := s.replacePassword(ctx, tx, user, passwordHash, uuid.Nil); err != nil {
-			return err
-		}
-		authentication, err = s.startAuthSession(ctx, tx, user)
-		return err
-	})
-	return authentication, err
-}
-
 // ChangePassword sets newPassword and signs out the user's other devices.
 func (s *Service) ChangePassword(ctx context.Context, principal model.Principal, currentPassword, newPassword string) error {
 	problems := model.FieldErrors{}
