@@ -1,10 +1,14 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '../App';
 import { getApiBaseUrl } from './getApiBaseUrl';
 import { consoleCrashReporter } from './standIns/consoleCrashReporter';
 import { createFakeBilling } from './standIns/fakeBilling';
+
+// The default on phones. Without it a browser leaves inactive tabs reachable by keyboard.
+enableScreens();
 
 // Required on demand, because each side has modules that throw when the other imports them.
 const platformServices =

@@ -1,9 +1,7 @@
-import { Linking } from 'react-native';
-
 import { Notice } from './Notice';
 
-/** Explains a denied permission, and opens the app's page in the system settings. */
-export function PermissionHint({ message, onOpenSettings = Linking.openSettings }) {
+/** Explains a denied permission. `onOpenSettings` opens the system settings. */
+export function PermissionHint({ message, onOpenSettings }) {
   return (
     <Notice
       isAlert

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Linking } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { renderThemed } from '../../dev/testing/renderThemed';
 import {
@@ -79,11 +79,12 @@ test('a toast is announced', () => {
 });
 
 test('a permission hint opens the system settings', () => {
-  renderThemed(<PermissionHint message="Backsoon can’t see your photos." />);
+  const openSettings = jest.fn();
+  renderThemed(<PermissionHint message="Allow photos." onOpenSettings={openSettings} />);
 
   fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
 
-  expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
 describe('ErrorBoundary', () => {
