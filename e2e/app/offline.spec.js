@@ -1,7 +1,8 @@
 import { nodeCipher } from '../../dev/testing/nodeCipher';
 import { sharingQueryKeys } from '../../src/hooks/sharingQueryKeys';
+import { clickButton } from '../support/account';
 import { test as base, expect } from '../support/fixtures';
-import { fillInputs, getInput, getSectionTile, pressButton } from '../support/guide';
+import { fillInputs, getInput, getSectionTile } from '../support/guide';
 
 const BEDTIME_ROUTINE = 'Two books, then the gray bunny';
 
@@ -14,14 +15,14 @@ const test = base.extend({
 
 async function openChildEditor(page) {
   await getSectionTile(page, 'Children').click();
-  await pressButton(page, /^Leo/);
+  await clickButton(page, /^Leo/);
 }
 
 async function editChild(page, textsByLabel, { isOffline = false } = {}) {
   await openChildEditor(page);
   await page.context().setOffline(isOffline);
   await fillInputs(page, textsByLabel);
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(getInput(page, 'Allergies')).toBeHidden();
 }
 
@@ -72,7 +73,7 @@ test('acceptance check 10: an offline edit is pending, and reaches the card on r
   const page = await openApp(parent);
   await editChild(page, { 'Bedtime routine': BEDTIME_ROUTINE }, { isOffline: true });
   await expect(getPendingBadge(page)).toBeVisible();
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
   await expect(getSectionTile(page, 'Children')).toContainText('Pending');
 
   await page.context().setOffline(false);
@@ -121,7 +122,7 @@ test('"None" offline against "peanut" on another phone asks, and the card keeps 
   const card = await openCard(link.url);
   await expect(card.locator('body')).toContainText('peanut');
   await expect(card.locator('body')).not.toContainText('No known allergies');
-  await pressButton(dialog, 'Keep theirs');
+  await clickButton(dialog, 'Keep theirs');
   await expect(phoneA.getByRole('button', { name: /^Leo/ })).toContainText('peanut');
 });
 
@@ -182,7 +183,7 @@ test('storage holds no code in plain text, and nothing after signing out', async
   await getSectionTile(page, 'Home').click();
   await page.context().setOffline(true);
   await fillInputs(page, { 'Gate code': 'GATE-1942' });
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(getPendingBadge(page)).toBeVisible();
 
   const storage = await readBrowserStorage(page);
@@ -190,7 +191,7 @@ test('storage holds no code in plain text, and nothing after signing out', async
   expect(JSON.stringify(storage)).not.toMatch(/ALARM-7351|GATE-1942/);
 
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await pressButton(page, /^Sign out/);
-  await pressButton(page, 'Discard and sign out');
+  await clickButton(page, /^Sign out/);
+  await clickButton(page, 'Discard and sign out');
   await expect.poll(() => readBrowserStorage(page)).toEqual({});
 });

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { respondWith } from '../../dev/testing/createTestApi';
-import { fillInputs, openSection, pressButton } from '../../dev/testing/guideActions';
+import { fillInputs, openSection } from '../../dev/testing/guideActions';
+import { pressControl } from '../../dev/testing/interactions';
 import { renderApp } from '../../dev/testing/renderApp';
 
 const CODES = { cached: 'CACHED-7351', queued: 'QUEUED-1942', draft: 'DRAFT-2580' };
@@ -31,7 +32,7 @@ async function setConnected({ api, services }, isConnected) {
 async function saveGateCode() {
   await openSection('Home');
   await fillInputs({ 'Gate code': CODES.queued });
-  await pressButton('Save');
+  await pressControl('Save');
   await waitFor(() => expect(screen.queryAllByLabelText('Gate code').length).toBe(0));
 }
 
@@ -48,7 +49,7 @@ async function startWithLocalData() {
   await saveGateCode();
   await openSection('Home');
   await fillInputs({ 'Garage code': CODES.draft });
-  await pressButton('Back');
+  await pressControl('Back');
   await app.services.openPhotoFiles().add('queued.jpg', 'file:///picked.jpg');
   await waitFor(() =>
     expect(listDocumentNames(app.services)).toEqual(['drafts', 'guide', 'outbox', 'queries']),
@@ -57,8 +58,8 @@ async function startWithLocalData() {
 }
 
 async function openSetting(name) {
-  fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
-  await pressButton(name);
+  await pressControl('Settings', 'tab');
+  await pressControl(name);
 }
 
 async function expectWipedPhone(services) {
@@ -83,7 +84,7 @@ describe('local data', () => {
     const app = await startWithLocalData();
     await setConnected(app, false);
     await openSetting(/^Sign out/);
-    await pressButton('Discard and sign out');
+    await pressControl('Discard and sign out');
 
     await expectWipedPhone(app.services);
   });
@@ -92,8 +93,8 @@ describe('local data', () => {
     const { services, parent } = await startWithLocalData();
     await openSetting(/^Delete account/);
     await fillInputs({ Password: parent.password });
-    await pressButton('Delete my account');
-    await pressButton('Delete forever');
+    await pressControl('Delete my account');
+    await pressControl('Delete forever');
 
     await expectWipedPhone(services);
   });
@@ -113,7 +114,7 @@ describe('local data', () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
     jest.spyOn(services.storage, 'getItem').mockRejectedValueOnce(new Error('SQLITE_BUSY'));
     restartApp();
-    await pressButton('Back to Backsoon');
+    await pressControl('Back to Backsoon');
 
     expect(await findHomeTile()).toBeOnTheScreen();
     consoleError.mockRestore();
@@ -150,7 +151,7 @@ describe('an unsent edit', () => {
     await screen.findByText('Please sign in again');
     delete api.handlers.updateHousehold;
     await fillInputs({ 'E-mail': parent.email, Password: parent.password });
-    await pressButton('Sign in');
+    await pressControl('Sign in');
 
     await waitForGateCode(parent);
   });
@@ -172,8 +173,8 @@ test('a wrong password does not sign the parent out', async () => {
   api.handlers.deleteAccount = respondWithError(401, 'invalid_credentials');
   await openSetting(/^Delete account/);
   await fillInputs({ Password: 'not the password' });
-  await pressButton('Delete my account');
-  await pressButton('Delete forever');
+  await pressControl('Delete my account');
+  await pressControl('Delete forever');
 
   expect(await screen.findByText('invalid_credentials')).toBeOnTheScreen();
   expect(await services.secretStore.getItem('authentication')).not.toBeNull();
