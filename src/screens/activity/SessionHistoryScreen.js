@@ -20,7 +20,6 @@ import { useLogEntries } from '../../hooks/useLogEntries';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { describePresence, getArrivalTime } from '../../utils/careSession';
 import { summarizeEntries } from '../../utils/logEntry';
-import { joinDetails } from '../../utils/text';
 import { formatInterval, formatTimestamp } from '../../utils/time';
 import { PayCard } from './PayCard';
 import { SessionActions } from './SessionActions';
@@ -49,11 +48,12 @@ function SummaryCard({ subjects, entries }) {
 
 function OutingDetailsCard({ session, timeContext }) {
   const { parentLocation, venuePhone, expectedReturn, note } = session;
-  const details = joinDetails([
+  const lines = [
     parentLocation,
     venuePhone,
     expectedReturn && `Back by ${formatTimestamp(expectedReturn, timeContext)}`,
-  ]);
+  ];
+  const details = lines.filter(Boolean).join('\n');
 
   if (!details && !note) {
     return null;

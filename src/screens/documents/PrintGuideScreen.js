@@ -27,7 +27,7 @@ const DOCUMENT_KINDS = [
   {
     kind: 'fullGuide',
     title: 'Full guide',
-    detail: 'Every child, pet, routine and house rule',
+    detail: 'Children, pets, routines and rules',
     icon: 'menu-book',
     tone: 'purple',
   },

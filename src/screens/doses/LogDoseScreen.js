@@ -81,7 +81,7 @@ function DoseForm({ header, child, medicine }) {
           onPick={(time) => setGivenAt(isAfter(time, now) ? null : new Date(time))}
         />
         {warning && <Notice icon="warning" {...warning} isAlert />}
-        <Text variant="detail">Every card that includes {child.name} shows this dose’s time.</Text>
+        <Text variant="detail">Sitters see this time on {child.name}’s card.</Text>
       </Card>
     </Screen>
   );

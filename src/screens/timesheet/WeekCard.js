@@ -37,14 +37,13 @@ function TimesheetRow({ session, currency, timeContext }) {
 export function WeekCard({ week, timeContext }) {
   const { weekStart, workedMinutes, pay, currency, sessions } = week;
   return (
-    <Card
-      variant="list"
-      title={`Week of ${formatCalendarDate(weekStart, 'MMM d, yyyy')}`}
-      accessory={joinDetails([
-        formatDuration(workedMinutes),
-        pay > 0 && formatMoney(pay, currency),
-      ])}
-    >
+    <Card variant="list">
+      <ListRow
+        title={`Week of ${formatCalendarDate(weekStart, 'MMM d, yyyy')}`}
+        detail={`Total: ${joinDetails([formatDuration(workedMinutes), pay > 0 && formatMoney(pay, currency)])}`}
+        icon="date-range"
+        tone="blue"
+      />
       {sessions.map((session) => (
         <TimesheetRow
           key={session.id}

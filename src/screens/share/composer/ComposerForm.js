@@ -28,9 +28,9 @@ export function ComposerForm({ title, guide, editedLink, lastLink, sitterId }) {
   const { saveLink, isSaving } = useSaveLink({ form, guide, link, discardDraft });
   const cardProps = { form, guide, link, timeContext, onChange: changeValues };
 
-  // The invalid field can be far below the fold, and the PIN's cannot take the focus.
+  // Other invalid fields take the focus, which scrolls to them. The PIN's cannot.
   const validateThen = (onValid) =>
-    form.handleSubmit(onValid, (errors) => showToast(Object.values(errors)[0].message));
+    form.handleSubmit(onValid, ({ pin }) => pin && showToast(pin.message));
 
   function openPreview(values) {
     const { pin, ...request } = toLinkInput(values, guide);

@@ -30,7 +30,7 @@ function ReturnWarning({ form, link, expectedReturn, timeContext, onChange }) {
   return (
     <Notice
       icon="warning"
-      title="The link would stop before you’re back"
+      title="The link ends before you’re back"
       message={`It stops working ${formatDayAndTime(expiry, timeContext)}.`}
       action={!link && createDurationAction(expectedReturn, timeContext.now, onChange)}
       isAlert

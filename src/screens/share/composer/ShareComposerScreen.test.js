@@ -119,7 +119,7 @@ test('a link that would expire before the return gets a warning', async () => {
 
   await pressControl('4 hours', 'radio');
 
-  expect(screen.getByText('The link would stop before you’re back')).toBeOnTheScreen();
+  expect(screen.getByText('The link ends before you’re back')).toBeOnTheScreen();
 });
 
 test('missing emergency details warn without blocking', async () => {
