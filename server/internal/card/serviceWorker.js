@@ -47,7 +47,7 @@ async function respondWithPage(request, cardPath) {
 }
 
 async function respondWithScript(request) {
-  return (await caches.match(request, { ignoreVary: true })) ?? fetch(request);
+  return (await caches.match(request)) ?? fetch(request);
 }
 
 self.addEventListener('install', () => self.skipWaiting());

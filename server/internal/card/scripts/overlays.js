@@ -3,6 +3,8 @@
 
 // The link that opened the current overlay; null when the page was loaded with it open.
 let openingLink = null;
+// False again once Back is under way, so that a second tap on Close does not leave the page.
+let canGoBack = false;
 
 function getOpenOverlay() {
   return document.querySelector('.overlay:target');
@@ -16,12 +18,14 @@ function updateFocus() {
   } else {
     openingLink?.focus({ preventScroll: true });
     openingLink = null;
+    canGoBack = false;
   }
 }
 
 export function closeOverlay() {
-  if (openingLink) history.back();
+  if (canGoBack) history.back();
   else location.replace('#close');
+  canGoBack = false;
 }
 
 function handleClick(event) {
@@ -36,6 +40,7 @@ function handleClick(event) {
     location.replace(link.hash);
   } else if (document.querySelector(`.overlay${link.hash}`)) {
     openingLink = link;
+    canGoBack = true;
   }
 }
 

@@ -56,6 +56,7 @@ async function syncCard() {
 
   renderConnectionStatus(null);
   renderUnsentEntries();
+  // A browser that blocks site data rejects every storage call.
   const hasCopy = await updateOfflineCopy(document.body.dataset.version, pageTimes).catch(
     () => false,
   );
@@ -85,5 +86,7 @@ export async function startSync() {
   addEventListener('online', requestSync);
   addEventListener('offline', requestSync);
   document.addEventListener('visibilitychange', requestSync);
+  // The offline copy becomes usable when the worker is active.
+  navigator.serviceWorker?.ready.then(requestSync);
   requestSync();
 }

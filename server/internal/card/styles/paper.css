@@ -32,7 +32,7 @@
     break-inside: avoid;
     column-gap: 16px;
     display: grid;
-    grid-template-columns: repeat(3, 1fr);
+    grid-template-columns: repeat(auto-fit, minmax(30%, 1fr));
   }
   .paper .columns > li {
     border: 0;

@@ -67,11 +67,6 @@
   /* A section stays with its name where it fits one page. */
   .section,
   .list > *,
-  .emergency-block .chip {
-    background: none;
-    color: var(--danger-text);
-    font-size: 1.3rem;
-  }
   .callout {
     break-inside: avoid;
   }
