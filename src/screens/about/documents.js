@@ -5,7 +5,7 @@ export const PRIVACY_SECTIONS = [
     tone: 'blue',
     paragraphs: [
       'Your e-mail address, your subscription status, and what you put in your guide: your home, contacts, children, photos, pets and sitters.',
-      'The links you make, and what you and your sitters log. We use all of it only to run Backsoon. We show no ads and sell nothing about you.',
+      'The links you make, what you and your sitters log, and network addresses to limit password and PIN guessing. We use all of it only to run Backsoon. We show no ads and sell nothing about you.',
     ],
   },
   {
@@ -14,7 +14,7 @@ export const PRIVACY_SECTIONS = [
     tone: 'pink',
     paragraphs: [
       'Anyone who has one of your links, and its PIN if you set one, sees what you put on that link. Every link shows your emergency info. Links can be forwarded, so use a PIN with door codes.',
-      'A sitter’s browser keeps a copy of the card for when there is no signal, without codes, the WiFi password or insurance. After you revoke a link, that copy goes when the browser next connects, or when the link would have ended (within a day for a permanent link). We can’t take back a screenshot or a printout.',
+      'A sitter’s browser keeps a copy of the card for when there is no signal, without codes, the WiFi password or insurance. After you revoke a link, that copy stops showing when the browser next connects, or when the link would have ended (within a day for a permanent link). We can’t take back a screenshot or a printout.',
     ],
   },
   {

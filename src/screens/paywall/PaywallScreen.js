@@ -26,7 +26,7 @@ export function PaywallScreen({ navigation }) {
     <Screen isCentered onRefresh={plansQuery.refetch}>
       {hasLapsed ? (
         <Hero
-          title="Your subscription has ended"
+          title={'Your subscription\nhas ended'}
           message="Your links still work, but they tell sitters that the guide isn’t being updated."
         />
       ) : (
