@@ -10,5 +10,3 @@ export async function fillInputs(textsByLabel) {
     await fillField(label, text);
   }
 }
-
-export { pressControl as pressButton };

@@ -7,10 +7,6 @@ export function getInput(page, label) {
   return page.getByRole('textbox', { name: label, exact: true });
 }
 
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' }).click();
-}
-
 /** Fills each input, keyed by its label. */
 export async function fillInputs(page, textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) {

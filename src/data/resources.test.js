@@ -1,5 +1,7 @@
 import { describeValues, resources } from './resources';
 
+const MEDICINE_ID = '71f4a6d2-9e38-4b5c-8d07-3a2c5f8b6e11';
+
 /** Validates a form that holds `formValues` and is otherwise empty. */
 function parseForm(resource, formValues) {
   return resource.formSchema.safeParse({ ...resource.toFormValues({}), ...formValues });
@@ -76,13 +78,19 @@ describe('a child', () => {
 
   test('a medicine’s error is reported at its own path', () => {
     const { medicines } = resources.children.toFormValues({
-      medicines: [
-        { id: '71f4a6d2-9e38-4b5c-8d07-3a2c5f8b6e11', name: 'A', maximumDosesPerDay: 2.5 },
-      ],
+      medicines: [{ id: MEDICINE_ID, name: 'A', maximumDosesPerDay: 2.5 }],
     });
     expect(getErrors(parseForm(resources.children, { name: 'Leo', medicines }))).toEqual({
       'medicines.0.maximumDosesPerDay': 'Enter a whole number.',
     });
+  });
+
+  test('listing a medicine clears "None" from the medication notes', () => {
+    const { medicines } = resources.children.toFormValues({
+      medicines: [{ id: MEDICINE_ID, name: 'Ibuprofen' }],
+    });
+    const { data } = parseForm(resources.children, { name: 'Leo', medications: 'None', medicines });
+    expect(data.medications).toBe('');
   });
 
   test('a merge group is described as one field', () => {

@@ -25,6 +25,9 @@ function toChildValues(values) {
     ...values,
     allergies: hasNoKnownAllergies ? '' : values.allergies,
     hasNoKnownAllergies,
+    // "None" beside a listed medicine would contradict it.
+    medications:
+      values.medicines.length > 0 && isNone(values.medications) ? '' : values.medications,
     weightUnit: values.weight === null ? null : values.weightUnit,
   };
 }
@@ -50,7 +53,7 @@ const healthGroup = {
       ...createParagraphField('allergies', 'Allergies', 'Peanuts, penicillin'),
       type: 'allergies',
       alternateName: 'hasNoKnownAllergies',
-      hint: 'Left blank, your sitter is told to ask you.',
+      hint: 'If this is blank, your sitter is told to ask you.',
     },
     {
       ...createParagraphField('epiPenLocation', 'Where is the EpiPen?', 'Red pouch by the door'),
