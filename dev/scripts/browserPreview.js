@@ -21,4 +21,11 @@ async function serveBrowserPreview() {
   };
 }
 
-module.exports = { exportBrowserPreview, serveBrowserPreview };
+/** Returns Playwright's storage state for a device that holds a sign-in response. */
+function createSignedInStorage(authentication, origin) {
+  const value = JSON.stringify(authentication);
+  const localStorage = [{ name: 'backsoon.secret.authentication', value }];
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
+module.exports = { createSignedInStorage, exportBrowserPreview, serveBrowserPreview };

@@ -60,4 +60,4 @@ async function startDevServer({ port, environment, onOutput }) {
   return { url, exited, stop };
 }
 
-module.exports = { buildDevServer, startDevServer };
+module.exports = { buildDevServer, isServerReady, startDevServer };

@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { serveBrowserPreview } from '../../dev/scripts/browserPreview';
+import { createSignedInStorage, serveBrowserPreview } from '../../dev/scripts/browserPreview';
 import { startDevServer } from '../../dev/scripts/devServer';
 import { findFreePort } from '../../dev/scripts/findFreePort';
 import { createTemporaryDatabase } from '../../dev/scripts/temporaryDatabase';
@@ -10,9 +10,7 @@ export { expect };
 
 /** Returns the browser storage of a device on which the account has just signed in. */
 async function signIn(api, { email, password }, origin) {
-  const value = JSON.stringify(await api.post('/auth/login', { email, password }));
-  const localStorage = [{ name: 'backsoon.secret.authentication', value }];
-  return { cookies: [], origins: [{ origin, localStorage }] };
+  return createSignedInStorage(await api.post('/auth/login', { email, password }), origin);
 }
 
 export const test = base.extend({
