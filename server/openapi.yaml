@@ -1567,7 +1567,7 @@ components:
         id:
           type: string
           format: uuid
-          description: Generated when omitted. Doses refer to it.
+          description: Doses refer to it. When omitted, a stored medicine of that name keeps its id.
         name: { $ref: '#/components/schemas/Name' }
         dose: { $ref: '#/components/schemas/ShortText' }
         location: { $ref: '#/components/schemas/ShortText' }
@@ -2180,7 +2180,7 @@ components:
         medicineId:
           type: string
           format: uuid
-          description: Records a dose for the child whose medicine this is.
+          description: Records a dose for the child whose medicine this is, among `childIds` if given.
         occurredAt: { type: string, format: date-time }
         sentAt:
           type: string

@@ -167,3 +167,30 @@ func TestRepeatedDosesCountOnce(t *testing.T) {
 
 	assert.Equal(t, 2, f.getLiveStatus().DoseStatuses[0].DoseCountLast24Hours)
 }
+
+func TestDoseOfARemovedMedicineDoesNotCountForATwin(t *testing.T) {
+	f := startFamily(t)
+	sharedID := testserver.Object{"id": uuid.New()}
+	leo, ava := f.createChildWithMedicine("Leo", sharedID), f.createChildWithMedicine("Ava", sharedID)
+	link := f.shareChildren(leo.childID, ava.childID)
+	f.replaceRecord("/v1/children", leo.childID, testserver.Object{"name": "Leo"})
+
+	entry := f.logDose(link, leo)
+
+	assert.Equal(t, []uuid.UUID{leo.childID}, entry.ListSubjectIDs(model.SubjectChild))
+	assert.Empty(t, f.readCard(link).DoseStatuses)
+}
+
+func TestMedicineResentWithoutItsIDKeepsItsDoses(t *testing.T) {
+	f := startFamily(t)
+	medicine := f.createChildWithMedicine("Leo", nil)
+	f.recordParentDose(medicine, sharingStartTime)
+
+	f.replaceRecord("/v1/children", medicine.childID, testserver.Object{
+		"name": "Leo", "medicines": []testserver.Object{{"name": "Cetirizine"}, {"name": "ibuprofen ", "minimumIntervalHours": 6}},
+	})
+
+	statuses := f.getLiveStatus().DoseStatuses
+	require.Len(t, statuses, 1)
+	assert.EqualValues(t, model.DoseFlagEarly, statuses[0].FlagIfGivenNow)
+}

@@ -25,7 +25,7 @@ func applyChildInput(input contract.ChildInput, child *model.Child) error {
 	child.BirthDate = valueOrZero(fromNullable(input.BirthDate))
 	child.Weight = fromNullable(input.Weight)
 	child.WeightUnit = model.WeightUnit(valueOrZero(fromNullable(input.WeightUnit)))
-	child.Medicines = mapSlice(valueOrZero(input.Medicines), decodeMedicine)
+	child.SetMedicines(mapSlice(valueOrZero(input.Medicines), decodeMedicine))
 	return nil
 }
 

@@ -2,6 +2,8 @@ package model
 
 import (
 	"fmt"
+	"slices"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -63,6 +65,21 @@ type Medicine struct {
 
 // GetRecordKind implements Record.
 func (*Child) GetRecordKind() RecordKind { return "child" }
+
+// SetMedicines replaces the list. A medicine without an id takes that of the replaced
+// one with its name, since a new id would lose its doses and so their warnings.
+func (c *Child) SetMedicines(medicines []Medicine) {
+	for _, replaced := range c.Medicines {
+		isKept := slices.ContainsFunc(medicines, func(medicine Medicine) bool { return medicine.ID == replaced.ID })
+		index := slices.IndexFunc(medicines, func(medicine Medicine) bool {
+			return medicine.ID == uuid.Nil && strings.EqualFold(strings.TrimSpace(medicine.Name), strings.TrimSpace(replaced.Name))
+		})
+		if !isKept && index >= 0 {
+			medicines[index].ID = replaced.ID
+		}
+	}
+	c.Medicines = medicines
+}
 
 // Normalize implements Record.
 func (c *Child) Normalize(now time.Time) error {

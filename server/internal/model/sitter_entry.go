@@ -82,20 +82,14 @@ func (i SitterEntryInput) IsCoveredBy(snapshot CardSnapshot) bool {
 }
 
 // FindMedicine returns the medicine that the entry names, or nil if it was deleted.
-// Siblings can share a medicine id, so a named child takes precedence over the others.
+// Siblings can share a medicine id, so an entry that names children matches only theirs.
 func (i SitterEntryInput) FindMedicine(children []SharedChild) (*ChildMedicine, error) {
-	var candidates, namedCandidates []ChildMedicine
+	var candidates []ChildMedicine
 	for _, candidate := range ListChildMedicines(children) {
-		if candidate.Medicine.ID != *i.MedicineID {
-			continue
+		isChildNamed := len(i.ChildIDs) == 0 || slices.Contains(i.ChildIDs, candidate.Child.ID)
+		if isChildNamed && candidate.Medicine.ID == *i.MedicineID {
+			candidates = append(candidates, candidate)
 		}
-		candidates = append(candidates, candidate)
-		if slices.Contains(i.ChildIDs, candidate.Child.ID) {
-			namedCandidates = append(namedCandidates, candidate)
-		}
-	}
-	if len(namedCandidates) > 0 {
-		candidates = namedCandidates
 	}
 	switch len(candidates) {
 	case 0:
