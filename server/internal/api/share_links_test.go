@@ -175,6 +175,13 @@ func TestExtendingALinkKeepsItsSessionLive(t *testing.T) {
 	assert.Equal(t, link.LiveSessionID.MustGet(), f.readCard(link).Session.ID)
 }
 
+func TestSendingBackALinkChangesNothing(t *testing.T) {
+	f := startFamily(t)
+	link := f.createLink(testserver.Object{"durationHours": 4, "pin": "4821", "childIds": []uuid.UUID{f.createChild("Leo")}, "note": "Pizza"})
+
+	assert.Equal(t, link, f.updateLink(link, f.parent.Get(formatLinkPath(link)).DecodeObject()))
+}
+
 func TestExpiresAtNeverShortensALink(t *testing.T) {
 	f := startFamily(t)
 	for _, link := range []contract.ShareLink{f.createLink(testserver.Object{"durationHours": 4}), f.shareChildren()} {

@@ -107,6 +107,18 @@ func TestDeletingASitterKeepsTheHistory(t *testing.T) {
 	assert.Empty(t, f.openCard(link).Session.SitterName)
 }
 
+func TestSendingBackASessionKeepsADeletedSittersPay(t *testing.T) {
+	f := startFamily(t)
+	sitterID := f.createSitter("Maya", 18)
+	link := f.completeSession(sitterID, 2*time.Hour)
+	f.deleteRecord("/v1/sitters", sitterID)
+	expected := f.getSession(link)
+
+	actual := f.updateSession(link, f.parent.Get(formatSessionPath(link)).DecodeObject())
+
+	assert.Equal(t, expected, actual)
+}
+
 func TestTimesheetTotalsWeeksInTheFamilysTimeZone(t *testing.T) {
 	f := startFamily(t)
 	f.parent.Put("/v1/profile", testserver.Object{"timeZone": "America/Chicago"}).RequireStatus(http.StatusOK)

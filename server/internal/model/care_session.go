@@ -129,6 +129,10 @@ func (s *CareSession) CheckIn(input CheckInInput, snapshot CardSnapshot, now tim
 // AssignSitter freezes the sitter's name and rate. Naming the same sitter again
 // keeps a frozen rate, and fills in one that was missing.
 func (s *CareSession) AssignSitter(guide Guide, sitterID *uuid.UUID) error {
+	// A deleted sitter's session has no id either, and must keep its name and rate.
+	if sitterID == nil && s.SitterID == nil {
+		return nil
+	}
 	sitter, err := guide.FindSitter(sitterID)
 	if err != nil {
 		return err
