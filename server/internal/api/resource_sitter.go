@@ -14,10 +14,6 @@ func applySitterInput(input contract.SitterInput, sitter *model.Sitter) error {
 }
 
 func encodeSitter(sitter model.Sitter) contract.Sitter {
-	var hourlyRate *float64
-	if sitter.HourlyRateMinorUnits != nil {
-		hourlyRate = new(model.ConvertToMajorUnits(*sitter.HourlyRateMinorUnits))
-	}
 	return contract.Sitter{
 		ID:           sitter.ID,
 		Version:      sitter.Version,
@@ -27,6 +23,6 @@ func encodeSitter(sitter model.Sitter) contract.Sitter {
 		Phone:        &sitter.Phone,
 		Relationship: &sitter.Relationship,
 		Notes:        &sitter.Notes,
-		HourlyRate:   toNullable(hourlyRate),
+		HourlyRate:   mapNullable(sitter.HourlyRateMinorUnits, model.ConvertToMajorUnits),
 	}
 }

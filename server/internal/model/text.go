@@ -10,7 +10,6 @@ import (
 // Text limits, in Unicode code points.
 const (
 	MaximumNameLength    = 200
-	MaximumTextLength    = 5000
 	MaximumLogTextLength = 500
 )
 

@@ -67,10 +67,7 @@ func (s *Service) SetSubscription(ctx context.Context, email string, status mode
 }
 
 func (s *Service) applyBillingEvent(ctx context.Context, event model.BillingEvent) (isApplied bool, err error) {
-	err = s.store.Transaction(ctx, func(tx *storage.Store) error {
-		if _, err := tx.LockUser(ctx, event.UserID); err != nil {
-			return err
-		}
+	err = s.runWithUserLock(ctx, event.UserID, func(tx *storage.Store, _ time.Time) error {
 		isApplied, err = tx.InsertBillingEvent(ctx, event)
 		if err != nil || !isApplied {
 			return err

@@ -2,6 +2,7 @@ package service
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -17,14 +18,11 @@ func (s *Service) GetGuide(ctx context.Context, userID uuid.UUID) (model.Guide, 
 // editGuide is the only way to change a guide. It holds the user's lock while edit
 // runs and the links are rebuilt, so concurrent edits cannot leave a stale card.
 func (s *Service) editGuide(ctx context.Context, userID uuid.UUID, edit func(tx *storage.Store) error) error {
-	err := s.store.Transaction(ctx, func(tx *storage.Store) error {
-		if _, err := tx.LockUser(ctx, userID); err != nil {
-			return err
-		}
+	err := s.runWithUserLock(ctx, userID, func(tx *storage.Store, now time.Time) error {
 		if err := edit(tx); err != nil {
 			return err
 		}
-		return s.syncLinksWithGuide(ctx, tx, userID)
+		return syncLinksWithGuide(ctx, tx, userID, now)
 	})
 	if err == nil {
 		s.publishHints(userID, model.HintGuide)

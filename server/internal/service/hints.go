@@ -94,11 +94,3 @@ func (s *Service) sendHints(ctx context.Context) {
 		}
 	}
 }
-
-// waitForDuration returns after duration, or as soon as ctx ends.
-func waitForDuration(ctx context.Context, duration time.Duration) {
-	select {
-	case <-ctx.Done():
-	case <-time.After(duration):
-	}
-}

@@ -14,16 +14,8 @@ const (
 
 // RunPhotoCleanup retries, until ctx ends, the deletions that an outage or a crash left undone.
 func (s *Service) RunPhotoCleanup(ctx context.Context) error {
-	ticker := time.NewTicker(photoCleanupInterval)
-	defer ticker.Stop()
-	for {
-		select {
-		case <-ctx.Done():
-			return nil
-		case <-ticker.C:
-			s.CleanUpPhotos(ctx)
-		}
-	}
+	runPeriodically(ctx, photoCleanupInterval, s.CleanUpPhotos)
+	return nil
 }
 
 // CleanUpPhotos deletes the objects of photos that no record has. A failure is

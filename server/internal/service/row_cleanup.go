@@ -16,18 +16,12 @@ const (
 
 // RunRowCleanup calls DeleteExpiredRows periodically, until ctx ends.
 func (s *Service) RunRowCleanup(ctx context.Context) error {
-	ticker := time.NewTicker(rowCleanupInterval)
-	defer ticker.Stop()
-	for {
-		select {
-		case <-ctx.Done():
-			return nil
-		case <-ticker.C:
-			if err := s.DeleteExpiredRows(ctx); err != nil {
-				s.logger.WarnContext(ctx, "row cleanup postponed", "error", err)
-			}
+	runPeriodically(ctx, rowCleanupInterval, func(ctx context.Context) {
+		if err := s.DeleteExpiredRows(ctx); err != nil {
+			s.logger.WarnContext(ctx, "row cleanup postponed", "error", err)
 		}
-	}
+	})
+	return nil
 }
 
 // DeleteExpiredRows frees rows that no longer affect any answer. Instances can run it together.

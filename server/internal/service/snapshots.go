@@ -2,6 +2,7 @@ package service
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -10,8 +11,7 @@ import (
 )
 
 // syncLinksWithGuide runs inside a guide edit's transaction, after the write, with the user locked.
-func (s *Service) syncLinksWithGuide(ctx context.Context, tx *storage.Store, userID uuid.UUID) error {
-	now := s.clock.Now()
+func syncLinksWithGuide(ctx context.Context, tx *storage.Store, userID uuid.UUID, now time.Time) error {
 	if err := tx.RemoveDeletedRecordsFromLinks(ctx, userID); err != nil {
 		return err
 	}

@@ -23,18 +23,13 @@ type recordRow struct {
 
 func (recordRow) TableName() string { return "records" }
 
-// CreateRecord inserts record. An id that is already in use gives model.ErrNotFound,
-// like any other attempt to reach a record that is not the caller's.
+// CreateRecord inserts record. An id in use gives model.ErrNotFound.
 func (s *Store) CreateRecord(ctx context.Context, userID uuid.UUID, record model.Record) error {
 	row, err := s.encodeRecordRow(userID, record)
 	if err != nil {
 		return err
 	}
-	err = s.db.WithContext(ctx).Create(&row).Error
-	if isUniqueViolation(err) {
-		return model.ErrNotFound
-	}
-	return err
+	return translateIDInUse(s.db.WithContext(ctx).Create(&row).Error)
 }
 
 // UpdateRecord replaces the stored content and version with those of record.

@@ -86,13 +86,6 @@ func (r Records[T, P]) decodeAll(rows []recordRow) ([]T, error) {
 	return records, nil
 }
 
-func (r Records[T, P]) decodeFirst(rows []recordRow) (record T, err error) {
-	records, err := r.decodeAll(rows)
-	if err != nil {
-		return record, err
-	}
-	if len(records) == 0 {
-		return record, model.ErrNotFound
-	}
-	return records[0], nil
+func (r Records[T, P]) decodeFirst(rows []recordRow) (T, error) {
+	return getFirst(r.decodeAll(rows))
 }

@@ -26,13 +26,6 @@ func (s *Store) CreateUser(ctx context.Context, user model.User) error {
 	return err
 }
 
-// GetUser returns the user with userID, or model.ErrNotFound.
-func (s *Store) GetUser(ctx context.Context, userID uuid.UUID) (model.User, error) {
-	var user model.User
-	err := s.db.WithContext(ctx).Where("id = ?", userID).Take(&user).Error
-	return user, translateNotFound(err)
-}
-
 // GetUserByEmail returns the user with the normalized email, or model.ErrNotFound.
 func (s *Store) GetUserByEmail(ctx context.Context, email string) (model.User, error) {
 	var user model.User
