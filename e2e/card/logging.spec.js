@@ -101,6 +101,18 @@ test('a refused entry stays on the page until it is discarded', async ({
   await expect(getUnsentList(page)).toBeHidden();
 });
 
+test('an entry that meets a proxy’s error page is sent again', async ({ createLink, openCard }) => {
+  const page = await openCard((await createLink()).url);
+  const errorPage = { status: 404, contentType: 'text/html', body: '<h1>Not Found</h1>' };
+  await page.context().route('**/log', (route) => route.fulfill(errorPage));
+  await logEntry(page, { type: 'Nap', who: 'Ava' });
+  await expect(page.locator('#toast')).toHaveText('Not sent yet.');
+
+  await page.context().unroute('**/log');
+
+  await expect(getEntryList(page)).toContainText('Nap · Ava');
+});
+
 test('an incident offers a call until the parent has seen it', async ({
   createLink,
   listEntries,

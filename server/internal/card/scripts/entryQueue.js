@@ -35,6 +35,14 @@ export function createEntryId() {
   return hex.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 }
 
+// A proxy or a captive portal can answer with the same statuses, but not with JSON.
+function isRefusal(response) {
+  return (
+    [400, 404, 409].includes(response?.status) &&
+    response.headers.get('Content-Type')?.startsWith('application/json')
+  );
+}
+
 /**
  * Sends the queue, oldest first, and returns the items that the server stored. An invalid entry
  * stays queued with its `refusal`; any other failure ends the run, to be retried.
@@ -48,7 +56,7 @@ export async function sendQueuedItems() {
     if (response?.status === 201) {
       removeQueuedItem(item.entry.id);
       sentItems.push(item);
-    } else if ([400, 404, 409].includes(response?.status)) {
+    } else if (isRefusal(response)) {
       saveQueuedItem({ ...item, refusal: getErrorMessage(response) });
     } else {
       break;
