@@ -106,6 +106,17 @@ func TestChildrenWithTheSameNameAreNumbered(t *testing.T) {
 	requireInOrder(t, f.createLink(nil).readText(""), "Who?", "Sam (1)", "Sam (2)")
 }
 
+func TestEntryNamesWhichOfTwoNamesakesItIsAbout(t *testing.T) {
+	f := createFamily(t)
+	f.addChild(object{"name": "Sam"})
+	childID, medicineID := f.addChildWithMedicine("Sam", nil)
+	l := f.createLink(nil)
+
+	l.logEntry(object{"type": "medication", "childIds": []string{childID}, "medicineId": medicineID})
+
+	assert.Contains(t, l.readText(""), "Medicine · Sam (2) · Ibuprofen")
+}
+
 func TestBirthDateIsTheSameInEveryZone(t *testing.T) {
 	for _, timeZone := range []string{"Pacific/Honolulu", "Pacific/Auckland"} {
 		t.Run(timeZone, func(t *testing.T) {

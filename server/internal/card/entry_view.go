@@ -52,26 +52,25 @@ func buildEntries(view model.CardView, formatter timeFormatter) []entryView {
 	formatter.includesDate = slices.ContainsFunc(view.Entries, func(entry model.LogEntry) bool {
 		return !formatter.isToday(entry.OccurredAt)
 	})
-	parentName := buildParent(view.Snapshot).Name
 	entries := make([]entryView, len(view.Entries))
 	for index, entry := range view.Entries {
-		entries[index] = buildEntry(entry, parentName, formatter)
+		entries[index] = buildEntry(entry, view.Snapshot, formatter)
 	}
 	return entries
 }
 
-func buildEntry(entry model.LogEntry, parentName string, formatter timeFormatter) entryView {
+func buildEntry(entry model.LogEntry, snapshot model.CardSnapshot, formatter timeFormatter) entryView {
 	entryType := findEntryType(entry.Type)
 	row := entryView{
 		ID:     entry.ID.String(),
 		Type:   entryType,
-		Label:  describeEntry(entry, entryType),
+		Label:  describeEntry(entry, entryType, snapshot),
 		Text:   strings.TrimSpace(entry.Text),
 		Time:   formatter.formatTime(&entry.OccurredAt),
 		SeenAt: formatter.formatTime(entry.AcknowledgedAt),
 	}
 	if entry.Author == model.AuthorParent {
-		row.Label = row.Label + " from " + parentName
+		row.Label = row.Label + " from " + buildParent(snapshot).Name
 	}
 	if entry.RetractedAt != nil {
 		row.IsRetracted = true
@@ -97,9 +96,13 @@ func findEntryType(value model.LogEntryType) entryTypeView {
 }
 
 // describeEntry returns, for example, "Nap · Leo, Ava" or "Medicine · Leo · Ibuprofen · 5 mL".
-func describeEntry(entry model.LogEntry, entryType entryTypeView) string {
+func describeEntry(entry model.LogEntry, entryType entryTypeView, snapshot model.CardSnapshot) string {
 	var names []string
 	for _, subject := range entry.Subjects {
+		// The snapshot's name has the number that tells namesakes apart.
+		if child := snapshot.FindChild(subject.ID); child != nil {
+			subject.Name = child.Name
+		}
 		names = append(names, subject.Name)
 	}
 	parts := []string{entryType.Label, strings.Join(names, ", ")}
