@@ -56,10 +56,13 @@ func listBackupContacts(contacts []model.SharedContact) []contactView {
 	return rows
 }
 
-func listFacilities(facilities []model.SharedFacility, unnamedRole string) []contactView {
+func listFacilities(facilities []model.SharedFacility, unnamedRole string, needsHomeLabel bool) []contactView {
 	var rows []contactView
 	for _, facility := range facilities {
 		role := cmp.Or(getApplicableText(facility.Address), unnamedRole)
+		if needsHomeLabel {
+			role = labelText("Near home", role)
+		}
 		rows = append(rows, listContact(facility.Name, role, facility.Phone)...)
 	}
 	return rows

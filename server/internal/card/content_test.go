@@ -98,6 +98,18 @@ func TestCareElsewhereLeadsTheEmergencyView(t *testing.T) {
 		"EpiPen here: blue bag", "EpiPen at home: back door")
 }
 
+func TestCareElsewhereMarksTheMedicinesAndHospitalOfHome(t *testing.T) {
+	f := createFamily(t)
+	f.addChildWithMedicine("Leo", object{"name": "Inhaler", "location": "kitchen drawer", "isRescue": true})
+	f.create("/v1/medical-facilities", object{"kind": "hospital", "name": "Mercy", "address": "1 Main Street"})
+
+	text := f.createLink(object{"careAddress": "7 Orchard Lane"}).readText("")
+
+	assert.Contains(t, text, "Near home: 1 Main Street")
+	assert.Contains(t, text, "Kept at home: kitchen drawer")
+	assert.NotContains(t, text, "Kept: ")
+}
+
 func TestChildrenWithTheSameNameAreNumbered(t *testing.T) {
 	f := createFamily(t)
 	f.addChild(object{"name": "Sam"})

@@ -58,7 +58,7 @@ func buildEmergencyView(view model.CardView, formatter timeFormatter) emergencyV
 
 	parent := listContact(snapshot.ParentName, "Parent", snapshot.ParentPhone)
 	backups := listBackupContacts(snapshot.EmergencyContacts)
-	hospitals := listFacilities(snapshot.Hospitals, "Hospital")
+	hospitals := listFacilities(snapshot.Hospitals, "Hospital", isCareElsewhere(snapshot))
 	vets := listVets(snapshot.Pets)
 	emergency.Contacts = slices.Concat(parent, backups, hospitals, vets)
 	emergency.AllContacts = slices.Concat(
@@ -102,7 +102,7 @@ func buildPatient(child model.SharedChild, snapshot model.CardSnapshot, formatte
 	patient.Facts = slices.Concat(listFact("Conditions", child.Conditions), patient.EpiPen)
 	for _, medicine := range child.Medicines {
 		if medicine.IsRescue {
-			text := joinFilled(" · ", medicine.Name, medicine.Dose, labelText("Kept", getApplicableText(medicine.Location)))
+			text := joinFilled(" · ", medicine.Name, medicine.Dose, describeMedicineLocation(medicine, snapshot))
 			patient.Facts = append(patient.Facts, factView{Label: "Rescue medicine", Text: text})
 		}
 	}

@@ -77,7 +77,7 @@ func (b sectionBuilder) buildUrgentCareSection() sectionView {
 		Title:    "Urgent care",
 		Tone:     "orange",
 		Icon:     "hospital",
-		Contacts: listFacilities(b.view.Snapshot.UrgentCareCenters, "Urgent care"),
+		Contacts: listFacilities(b.view.Snapshot.UrgentCareCenters, "Urgent care", isCareElsewhere(b.view.Snapshot)),
 	}
 }
 

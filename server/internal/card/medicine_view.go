@@ -44,7 +44,7 @@ func buildMedicines(child model.SharedChild, view model.CardView, formatter time
 			Name:         medicine.Name,
 			Label:        child.Name + " · " + medicine.Name,
 			Instructions: describeInstructions(medicine),
-			Location:     getApplicableText(medicine.Location),
+			Location:     describeMedicineLocation(medicine, view.Snapshot),
 			IsRescue:     medicine.IsRescue,
 		}
 		if status := view.FindDoseStatus(child.ID, medicine.ID); status != nil {
@@ -55,6 +55,14 @@ func buildMedicines(child model.SharedChild, view model.CardView, formatter time
 		medicines = append(medicines, row)
 	}
 	return medicines
+}
+
+// describeMedicineLocation returns "" when the parent gave no location.
+func describeMedicineLocation(medicine model.Medicine, snapshot model.CardSnapshot) string {
+	if isCareElsewhere(snapshot) {
+		return labelText("Kept at home", getApplicableText(medicine.Location))
+	}
+	return labelText("Kept", getApplicableText(medicine.Location))
 }
 
 // describeInstructions repeats the parent's dose and limits.

@@ -53,7 +53,7 @@
     <p class="grow">
       <strong>{{.Name}}</strong>
       {{with .Instructions}}<span class="secondary">{{.}}</span>{{end}}
-      {{with .Location}}<span class="secondary">Kept: {{.}}</span>{{end}}
+      {{with .Location}}<span class="secondary">{{.}}</span>{{end}}
     </p>
   </div>
   {{if .LastDose}}
