@@ -91,8 +91,12 @@ func (r linkRequest) expectsJSON() bool {
 	return r.Request().Method == http.MethodPost && (acceptsJSON || r.hasJSONBody())
 }
 
-// getForm returns the fields of a form post. A malformed pair is left out.
+// getForm returns the fields of a form post, multipart or URL-encoded. A malformed pair is left out.
 func (r linkRequest) getForm() url.Values {
+	// The body is already within its limit, so no part of it goes to a temporary file.
+	if multipartForm, err := r.MultipartForm(); err == nil {
+		return multipartForm.Value
+	}
 	form, _ := url.ParseQuery(string(api.GetBody(r.Context)))
 	return form
 }

@@ -46,6 +46,16 @@ func TestLogFormRedirectsToTheEntry(t *testing.T) {
 	requireInOrder(t, extractText(l.sitter.Get(address)), "Nap · Leo", "5:30 PM")
 }
 
+func TestMultipartFormIsLogged(t *testing.T) {
+	f := createFamily(t)
+	l := f.createLink(nil)
+	body := "--boundary\r\nContent-Disposition: form-data; name=\"type\"\r\n\r\nnap\r\n--boundary--\r\n"
+
+	l.sitter.SendRaw(http.MethodPost, l.Path+"/log", "multipart/form-data; boundary=boundary", strings.NewReader(body)).RequireStatus(http.StatusSeeOther)
+
+	assert.Len(t, f.listEntries(l), 1)
+}
+
 func TestRepeatedFormPostGivesOneEntry(t *testing.T) {
 	f := createFamily(t)
 	childID, medicineID := f.addChildWithMedicine("Leo", nil)
