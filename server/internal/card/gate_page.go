@@ -73,7 +73,7 @@ func (h *handlers) describeFailure(request linkRequest, refusal *model.Error) ga
 	case refusal.Code == model.CodePINRequired:
 		return pinForm
 	case refusal.TriesLeft != nil:
-		pinForm.PINProblem = fmt.Sprintf("That’s not it. %s left.", formatCount(*refusal.TriesLeft, "try", "tries"))
+		pinForm.PINProblem = refusal.Message
 		return pinForm
 	case refusal.Fields["pin"] != "":
 		pinForm.PINProblem = refusal.Fields["pin"]

@@ -60,7 +60,7 @@ func (h *handlers) resolveLink(request linkRequest) (*service.CardAccess, error)
 		if h.crossOrigin.Check(request.Request()) != nil {
 			return nil, errCrossOrigin
 		}
-		if err := h.service.CheckCardPostRate(request.getContext(), token, request.RealIP()); err != nil {
+		if err := h.service.CheckCardPostRate(token, request.RealIP()); err != nil {
 			return nil, err
 		}
 	}

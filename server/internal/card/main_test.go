@@ -1,10 +1,7 @@
 package card_test
 
 import (
-	"bytes"
 	"html"
-	"image"
-	"image/png"
 	"maps"
 	"net/http"
 	"regexp"
@@ -80,9 +77,7 @@ func (f *family) addChildWithMedicine(name string, changes object) (childID, med
 }
 
 func (f *family) uploadPhoto(childID string) {
-	var photo bytes.Buffer
-	require.NoError(f.t, png.Encode(&photo, image.NewGray(image.Rect(0, 0, 8, 8))))
-	f.parent.UploadPhoto(childID, photo.Bytes()).RequireStatus(http.StatusOK)
+	f.parent.UploadPhoto(childID, testserver.EncodeSmallPhoto()).RequireStatus(http.StatusOK)
 }
 
 // createLink makes a permanent link to everything, unless changes says otherwise.

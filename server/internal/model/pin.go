@@ -91,9 +91,9 @@ func (g *PINGate) RecordFailure(now time.Time) (refusal *Error, isMailDue bool) 
 }
 
 func newWrongPINError(triesLeft int) *Error {
-	message := fmt.Sprintf("That's not it. %d tries left.", triesLeft)
+	message := fmt.Sprintf("That’s not it. %d tries left.", triesLeft)
 	if triesLeft == 1 {
-		message = "That's not it. 1 try left."
+		message = "That’s not it. 1 try left."
 	}
 	return &Error{Code: CodeWrongPIN, Message: message, TriesLeft: &triesLeft}
 }

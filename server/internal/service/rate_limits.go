@@ -98,7 +98,7 @@ func clearAttempts(ctx context.Context, tx *storage.Store, limits ...attemptLimi
 }
 
 // CheckCardPostRate counts a post to the link with token, which need not exist.
-func (s *Service) CheckCardPostRate(_ context.Context, token, clientAddress string) error {
+func (s *Service) CheckCardPostRate(token, clientAddress string) error {
 	isAllowed := s.limiter.Allow(s.clock.Now(),
 		ratelimit.Limit{Key: s.keyring.Hash("link-post-limit", token), MaximumCount: s.config.Rates.CardPostsPerLink},
 		ratelimit.Limit{Key: s.keyring.Hash("network-post-limit", getNetwork(clientAddress)), MaximumCount: s.config.Rates.CardPostsPerAddress},
