@@ -1,5 +1,5 @@
 import { clickButton, fillField } from '../support/account';
-import { expect, getEntryList, logEntry, test as base } from '../support/card';
+import { expect, getEntryList, logEntry, test as base, waitForScript } from '../support/card';
 import {
   checkIn,
   confirmDialog,
@@ -14,6 +14,7 @@ const test = base.extend({
   card: async ({ link, openCard }, use) => use(await openCard(link.url)),
   /** The parent's app on the Activity tab, once the sitter has opened `card`. */
   app: async ({ parent, card, openApp }, use) => {
+    await waitForScript(card);
     const page = await openApp(parent);
     await openTab(page, 'Activity');
     await expectText(page, /^Opened the card/);

@@ -4,7 +4,7 @@ import { openTab, readDownload } from '../support/sharing';
 
 const test = base.extend({
   /** The parent's app on the print screen. */
-  app: async ({ parent, guide, openApp }, use) => {
+  app: async ({ parent, openApp }, use) => {
     const page = await openApp(parent);
     await openTab(page, 'Share');
     await clickButton(page, /^Print a copy/);
@@ -12,14 +12,14 @@ const test = base.extend({
   },
 });
 
-test('the emergency sheet has the allergies and no routine', async ({ app, guide }) => {
+test('the emergency sheet has the allergies and no routine', async ({ guide, app }) => {
   const html = await readDownload(app, 'Share as PDF');
 
   expect(html).toContain(guide.children[0].allergies);
   expect(html).not.toContain(guide.children[0].screenTimeRules);
 });
 
-test('the full guide leaves out the codes', async ({ app, guide }) => {
+test('the full guide leaves out the codes', async ({ guide, app }) => {
   await app.getByRole('radio', { name: /^Full guide/ }).click();
 
   const html = await readDownload(app, 'Share as PDF');
@@ -28,7 +28,7 @@ test('the full guide leaves out the codes', async ({ app, guide }) => {
   expect(html).not.toContain(guide.household.wifiPassword);
 });
 
-test('the full guide has the codes when they are chosen', async ({ app, guide }) => {
+test('the full guide has the codes when they are chosen', async ({ guide, app }) => {
   await app.getByRole('radio', { name: /^Full guide/ }).click();
   await app.getByRole('switch', { name: 'Include codes' }).click();
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import { assert, property, shuffledSubarray } from 'fast-check';
 
 import { mergeEntries, summarizeEntries } from './logEntry';
 
@@ -34,9 +34,9 @@ describe('mergeEntries', () => {
         createEntry(`entry${index}`, { occurredMinute: -index, updatedMinute }),
       ),
     );
-    const orders = fc.shuffledSubarray(revisions, { minLength: revisions.length });
-    fc.assert(
-      fc.property(orders, (order) => {
+    const orders = shuffledSubarray(revisions, { minLength: revisions.length });
+    assert(
+      property(orders, (order) => {
         const actual = order.reduce((entries, entry) => mergeEntries(entries, [entry]), []);
         expect(actual).toEqual(revisions.slice(-3));
       }),
