@@ -20,6 +20,11 @@ export function respondWith(body, status = 200) {
   return jest.fn(() => ({ status, body }));
 }
 
+/** Returns a mock handler that answers with an error whose message is its `code`. */
+export function respondWithError(status, code) {
+  return respondWith({ code, message: code, fields: {} }, status);
+}
+
 /**
  * Starts an in-memory API and routes the requests of every new axios client to it.
  *

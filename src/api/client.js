@@ -2,7 +2,7 @@ import { AxiosError, create } from 'axios';
 
 import { ApiError } from './ApiError';
 
-const REQUEST_TIMEOUT_MILLISECONDS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/gi;
 
 const NETWORK_FAILURE = {
@@ -24,7 +24,7 @@ const UNEXPECTED_RESPONSE = {
 export function createApiClient({ apiBaseUrl, token, onError }) {
   const client = create({
     baseURL: apiBaseUrl,
-    timeout: REQUEST_TIMEOUT_MILLISECONDS,
+    timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });

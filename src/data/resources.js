@@ -37,7 +37,7 @@ export function findField(resource, fieldName) {
 }
 
 /** Returns a field's label and display text. A merge group is described by its first field. */
-export function describeField(resource, fieldName, record) {
+function describeField(resource, fieldName, record) {
   const mergeGroup = resource.mergeGroups.find((names) => names.includes(fieldName));
   const field = findField(resource, mergeGroup?.[0] ?? fieldName);
   const text = fieldTypes[field.type].format(record[field.name], record, field);

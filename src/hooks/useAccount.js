@@ -5,7 +5,7 @@ import { useServices } from '../context/ServicesContext';
 import { useApi } from './useApi';
 
 // An export includes every photo and log entry.
-const EXPORT_TIMEOUT_MILLISECONDS = 120_000;
+const EXPORT_TIMEOUT_MS = 120_000;
 
 export function useChangePassword() {
   const api = useApi();
@@ -31,7 +31,7 @@ export function useExportAccount() {
   return useMutation({
     async mutationFn() {
       const { data } = await api.get('/v1/account/export', {
-        timeout: EXPORT_TIMEOUT_MILLISECONDS,
+        timeout: EXPORT_TIMEOUT_MS,
       });
       await shareFile({
         fileName: 'backsoon-export.json',

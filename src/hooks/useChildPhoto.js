@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useAuthentication } from '../context/AuthenticationContext';
+import { findRecord } from '../data/guideRecords';
 import { resources } from '../data/resources';
-import { findRecord } from '../services/outbox/guideRecords';
 import { encodeBase64 } from '../utils/base64';
 
 /** Returns an Image `source`, or undefined while there is no photo to show. */

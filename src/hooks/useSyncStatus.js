@@ -1,8 +1,8 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { useAuthentication } from '../context/AuthenticationContext';
+import { findRecord } from '../data/guideRecords';
 import { resources } from '../data/resources';
-import { findRecord } from '../services/outbox/guideRecords';
 
 function hasUnsentEdit(edits, resourceKeys, recordId) {
   return edits.some(

@@ -1,13 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { respondWith } from '../../dev/testing/createTestApi';
+import { respondWith, respondWithError } from '../../dev/testing/createTestApi';
 import { fillInputs, openSection } from '../../dev/testing/guideActions';
 import { pressControl } from '../../dev/testing/interactions';
 import { renderApp } from '../../dev/testing/renderApp';
 
 const CODES = { cached: 'CACHED-7351', queued: 'QUEUED-1942', draft: 'DRAFT-2580' };
 
-const respondWithError = (status, code) => respondWith({ code, message: code, fields: {} }, status);
 const findHomeTile = () => screen.findByRole('button', { name: /^Home, \d+%/ });
 const listDocumentNames = ({ storage }) =>
   [...storage.entries.keys()].map((key) => key.split('/').at(-1)).sort();

@@ -1,6 +1,6 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
 
-const POLL_INTERVAL_MILLISECONDS = 2000;
+const POLL_INTERVAL_MS = 2000;
 const POLL_COUNT = 8;
 
 /**
@@ -26,7 +26,7 @@ export function createBilling(api) {
       if ((await getEntitlement()).isEntitled) {
         return 'purchased';
       }
-      await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MILLISECONDS));
+      await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
     }
     return 'unconfirmed';
   }

@@ -1,6 +1,6 @@
+import { findRecord } from '../data/guideRecords';
 import { createTaskQueue } from '../utils/createTaskQueue';
 import { hasFields, pickChangedFields, pickFields } from '../utils/merge';
-import { findRecord } from './outbox/guideRecords';
 
 /** The start of the name of every draft of one record. */
 export function getDraftPrefix(resource, recordId) {

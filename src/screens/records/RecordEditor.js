@@ -16,7 +16,7 @@ import { RefusalNotice } from './RefusalNotice';
 import { SubmitButton } from './SubmitButton';
 import { SyncBadge } from './SyncBadge';
 
-/** Adds or edits a record of any resource. `record` is undefined when adding. */
+/** Adds or edits a record of any resource. `record` is null when adding. */
 export function RecordEditor({ guide, resource, record, preset, title, focusField }) {
   const navigation = useNavigation();
   const { setPhoto } = useChildPhotoActions();

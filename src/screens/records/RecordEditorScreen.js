@@ -1,14 +1,10 @@
 import { useState } from 'react';
 
+import { findRecord } from '../../data/guideRecords';
 import { resources } from '../../data/resources';
 import { GuideGate } from './GuideGate';
 import { MissingRecordScreen } from './MissingRecordScreen';
 import { RecordEditor } from './RecordEditor';
-
-function findRecord(guide, resource, recordId) {
-  const records = guide[resource.key];
-  return resource.isSingleton ? records : records.find((record) => record.id === recordId);
-}
 
 function RecordLookup({ guide, resource, recordId, ...editorProps }) {
   const record = findRecord(guide, resource, recordId);

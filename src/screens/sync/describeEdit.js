@@ -1,4 +1,5 @@
 import { describeValues, getRecordName, resources } from '../../data/resources';
+import { isFilled } from '../../utils/completion';
 
 const ACTION_SUMMARIES = {
   delete: 'Removed from your guide',
@@ -23,8 +24,4 @@ export function describeEdit(edit) {
   return describeValues(resources[edit.resourceKey], values).map(
     ({ label, text }) => `${label}: ${text}`,
   );
-}
-
-function isFilled(value) {
-  return Array.isArray(value) ? value.length > 0 : Boolean(value);
 }

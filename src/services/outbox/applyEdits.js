@@ -1,5 +1,5 @@
+import { findRecord, putRecord, removeRecord } from '../../data/guideRecords';
 import { resources } from '../../data/resources';
-import { findRecord, putRecord, removeRecord } from './guideRecords';
 
 /** Returns the guide that the parent sees: the confirmed one, with the unsent edits on top. */
 export function applyEdits(confirmedGuide, edits) {

@@ -1,6 +1,6 @@
+import { findRecord, putRecord, removeRecord } from '../../data/guideRecords';
 import { createStore } from '../../utils/createStore';
 import { createTaskQueue } from '../../utils/createTaskQueue';
-import { findRecord, putRecord, removeRecord } from './guideRecords';
 
 const DOCUMENT_NAME = 'guide';
 

@@ -1,4 +1,4 @@
-import { respondWith } from '../../../dev/testing/createTestApi';
+import { respondWith, respondWithError } from '../../../dev/testing/createTestApi';
 import {
   createTestFamily,
   createTestPhone,
@@ -23,7 +23,6 @@ afterEach(() => jest.clearAllTimers());
 
 const editChild = (values) =>
   phone.outbox.updateRecord(children, phone.getGuide().children[0], values);
-const respondWithError = (status, code) => respondWith({ code, message: code, fields: {} }, status);
 
 test('an offline edit shows in the guide after a restart', async () => {
   await editChild({ allergies: 'peanut' });

@@ -1,8 +1,8 @@
 import { createTaskQueue } from '../../utils/createTaskQueue';
 import { findNextEdit } from './edits';
 
-const FIRST_RETRY_DELAY_MILLISECONDS = 1000;
-const MAX_RETRY_DELAY_MILLISECONDS = 30_000;
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
 
 /** Sends pending edits one at a time while `canSend()`, and backs off after a failure. */
 export function createReplayer({ editQueue, settleEdit, canSend, onRetryableError, onEditsSent }) {
@@ -23,8 +23,8 @@ export function createReplayer({ editQueue, settleEdit, canSend, onRetryableErro
     if (failureCount === 0) {
       onRetryableError(error, retryNow);
     }
-    const delay = FIRST_RETRY_DELAY_MILLISECONDS * 2 ** failureCount;
-    retryTimer = setTimeout(replay, Math.min(delay, MAX_RETRY_DELAY_MILLISECONDS));
+    const delay = FIRST_RETRY_DELAY_MS * 2 ** failureCount;
+    retryTimer = setTimeout(replay, Math.min(delay, MAX_RETRY_DELAY_MS));
     failureCount += 1;
   }
 

@@ -1,6 +1,6 @@
 import { hasFields, mergeFields } from '../../utils/merge';
 
-const UPLOAD_TIMEOUT_MILLISECONDS = 60_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 const SENDERS = {
   create: sendCreation,
@@ -70,7 +70,7 @@ async function sendPhoto({ api, photoFiles, edit, recordPath }) {
   const form = new FormData();
   form.append('photo', await photoFiles.getUploadPart(edit.photoFileName));
   const response = await api.putForm(`${recordPath}/photo`, form, {
-    timeout: UPLOAD_TIMEOUT_MILLISECONDS,
+    timeout: UPLOAD_TIMEOUT_MS,
   });
   return { record: response.data };
 }

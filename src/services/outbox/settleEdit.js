@@ -1,6 +1,6 @@
+import { findRecord } from '../../data/guideRecords';
 import { resources } from '../../data/resources';
 import { pickFields } from '../../utils/merge';
-import { findRecord } from './guideRecords';
 import { sendEdit } from './sendEdit';
 
 const PAUSING_STATUSES = [401, 402];

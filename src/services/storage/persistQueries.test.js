@@ -5,7 +5,7 @@ import { persistQueries } from './persistQueries';
 
 jest.useFakeTimers();
 
-const DAY_MILLISECONDS = 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
 let storage;
 let queryClient;
 
@@ -29,7 +29,7 @@ async function listRestoredNames() {
 
 test('a query is restored a year later', async () => {
   await cacheQuery('links', []);
-  jest.advanceTimersByTime(365 * DAY_MILLISECONDS);
+  jest.advanceTimersByTime(365 * DAY_MS);
 
   expect(await listRestoredNames()).toEqual(['links']);
 });
