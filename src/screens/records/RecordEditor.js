@@ -13,6 +13,7 @@ import { FieldGroupCard } from './FieldGroupCard';
 import { ImportContactButton } from './ImportContactButton';
 import { PhotoCard } from './PhotoCard';
 import { RefusalNotice } from './RefusalNotice';
+import { RemoteChangeNotice } from './RemoteChangeNotice';
 import { SubmitButton } from './SubmitButton';
 import { SyncBadge } from './SyncBadge';
 
@@ -65,6 +66,7 @@ export function RecordEditor({ guide, resource, record, preset, title, focusFiel
       footer={<SubmitButton form={form} label="Save" onPress={() => submit(finishSaving)} />}
     >
       {!isNew && <RefusalNotice form={form} resourceKey={resource.key} recordId={existingId} />}
+      {!isNew && <RemoteChangeNotice form={form} resource={resource} record={record} />}
       {hasRestoredDraft && <DraftNotice onDiscard={discardDraft} />}
       {resource.hasPhoto && (
         <PhotoCard

@@ -54,6 +54,17 @@ test('saving keeps a field that another device changed while the form was open',
   await expectHousehold(parent, { gateCode: '1942', alarmCode: '2580' });
 });
 
+test('an open form lists a field that another device has changed', async () => {
+  const { parent, services } = await openHousehold();
+  await screen.findByLabelText('Alarm code');
+  await parent.put('/v1/household', { address: '418 Alder St', alarmCode: '2580' });
+
+  act(() => services.network.setIsOnline(false));
+  act(() => services.network.setIsOnline(true));
+
+  expect(await screen.findByText('Alarm code: 2580')).toBeOnTheScreen();
+});
+
 test('a server refusal shows beside its field', async () => {
   const fields = { gateCode: 'That code is not allowed.' };
   const refusal = respondWith({ code: 'invalid_request', message: 'Check it.', fields }, 400);
