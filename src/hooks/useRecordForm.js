@@ -59,5 +59,6 @@ export function useRecordForm({ resource, recordId, guide, ...editorOptions }) {
       .catch((error) => showError(error));
   }
 
-  return { form, recordId: editor.recordId, hasRestoredDraft, discardDraft, submit };
+  const { hasDraft } = editor;
+  return { form, recordId: editor.recordId, hasDraft, hasRestoredDraft, discardDraft, submit };
 }

@@ -69,6 +69,7 @@ export function openRecordEditor({ outbox, drafts, createId }, resource, options
     hasRestoredDraft: draft !== undefined,
     savedFormValues: resource.toFormValues(savedRecord),
     initialFormValues: { ...resource.toFormValues(baseRecord), ...draft?.formValues },
+    hasDraft: () => drafts.get(getDraftName()) !== undefined,
     saveDraft,
     discardDraft,
     save: (values) => enqueueTask(() => saveValues(values)),

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { Header, Screen } from '../../components';
+import { useToast } from '../../context/ToastContext';
 import { getRecordName } from '../../data/resources';
 import { useChildPhotoActions } from '../../hooks/useChildPhoto';
 import { useRecordForm } from '../../hooks/useRecordForm';
@@ -20,13 +21,14 @@ import { SyncBadge } from './SyncBadge';
 /** Adds or edits a record of any resource. `record` is null when adding. */
 export function RecordEditor({ guide, resource, record, preset, title, focusField }) {
   const navigation = useNavigation();
+  const { showToast } = useToast();
   const { setPhoto } = useChildPhotoActions();
   // A new record has nowhere to upload a photo until it is saved.
   const [unsavedPhotoUri, setUnsavedPhotoUri] = useState(null);
   const [firstGroup, ...otherGroups] = resource.groups;
   const isNew = !record;
   const existingId = resource.isSingleton ? undefined : record?.id;
-  const { form, recordId, hasRestoredDraft, discardDraft, submit } = useRecordForm({
+  const { form, recordId, hasDraft, hasRestoredDraft, discardDraft, submit } = useRecordForm({
     resource,
     recordId: existingId,
     guide,
@@ -39,6 +41,17 @@ export function RecordEditor({ guide, resource, record, preset, title, focusFiel
       form.setFocus(focusField);
     }
   }, [focusField, form]);
+
+  // A draft reaches no card, so leaving must not be mistaken for saving.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (hasDraft()) {
+          showToast('Not saved yet. Open the form again to finish.');
+        }
+      }),
+    [navigation, hasDraft, showToast],
+  );
 
   function closeEditor() {
     // After a double tap, or Back during a write, another screen is already on top.

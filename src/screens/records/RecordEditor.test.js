@@ -102,6 +102,15 @@ describe('a draft', () => {
     expect(screen.getByText(/We kept your changes/)).toBeOnTheScreen();
   });
 
+  test('is announced as not saved on leaving the form', async () => {
+    await openHousehold();
+    await fillInputs({ Address: '9 Birch Road' });
+
+    await pressControl('Back');
+
+    expect(await screen.findByText(/^Not saved yet/)).toBeOnTheScreen();
+  });
+
   test('can be discarded', async () => {
     await reopenWithDraft();
 
@@ -137,6 +146,16 @@ test('cancelling a deletion keeps the record', async () => {
 
   expect(screen.getByDisplayValue('Library')).toBeOnTheScreen();
   expect((await parent.get('/v1/activities')).items).toHaveLength(1);
+});
+
+test('saving does not announce a draft', async () => {
+  await openHousehold();
+  await fillInputs({ Address: ' 9 Birch Road ' });
+
+  await pressControl('Save');
+
+  await waitFor(() => expect(screen.queryAllByLabelText('Address').length).toBe(0));
+  expect(screen.queryByText(/^Not saved yet/)).toBeNull();
 });
 
 test('a repeated tap on Save adds one record', async () => {
