@@ -93,6 +93,14 @@ describe('a child', () => {
     expect(data.medications).toBe('');
   });
 
+  test('a medicine is described with its location', () => {
+    const medicines = [{ name: 'EpiPen', dose: 'One pen', location: 'Red pouch' }];
+
+    expect(describeValues(resources.children, { medicines })).toEqual([
+      { label: 'Medicines', text: 'EpiPen · One pen · Red pouch' },
+    ]);
+  });
+
   test('a merge group is described as one field', () => {
     const values = { allergies: '', hasNoKnownAllergies: true, weight: 38, weightUnit: 'lb' };
     expect(describeValues(resources.children, values)).toEqual([

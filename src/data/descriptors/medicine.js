@@ -1,5 +1,6 @@
 import { createChildBody } from '../../api/generated/schemas';
 import { describeMedicine } from '../../utils/medicine';
+import { joinDetails } from '../../utils/text';
 import { defineListItem } from '../defineListItem';
 import { createNameField } from './commonFields';
 
@@ -7,7 +8,7 @@ export const medicine = defineListItem(createChildBody.shape.medicines, {
   noun: 'medicine',
   addLabel: 'Add a medicine',
   note: 'Copy this from the label or your doctor. Backsoon never works out a dose.',
-  describe: describeMedicine,
+  describe: (item) => joinDetails([describeMedicine(item), item.location]),
   fields: [
     { name: 'id', type: 'hidden' },
     {
