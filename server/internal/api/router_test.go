@@ -70,6 +70,13 @@ func TestMalformedBodyIsRefused(t *testing.T) {
 	}
 }
 
+func TestJSONIsReadUnderAnyContentType(t *testing.T) {
+	parent := testserver.Start(t).CreateSubscriber()
+	for _, contentType := range []string{"", "text/plain", "application/x-www-form-urlencoded"} {
+		parent.SendRaw(http.MethodPost, "/v1/children", contentType, strings.NewReader(`{"name":"Mia"}`)).RequireStatus(http.StatusCreated)
+	}
+}
+
 func TestFieldNameInAnotherCaseCannotSkipValidation(t *testing.T) {
 	parent := testserver.Start(t).CreateSubscriber()
 	for _, body := range []string{

@@ -41,6 +41,8 @@ func validateRequests(route *routers.Route) echo.MiddlewareFunc {
 				}
 			}
 			if body := route.Operation.RequestBody; body != nil {
+				// Every validated body is JSON, also when `curl -d` or fetch labels it otherwise.
+				c.Request().Header.Set(echo.HeaderContentType, echo.MIMEApplicationJSON)
 				err := openapi3filter.ValidateRequestBody(ctx, input, body.Value)
 				collectSchemaProblems(problems, err)
 				if err != nil && len(problems) == 0 {
