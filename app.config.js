@@ -6,7 +6,17 @@ const googleServicesJson = process.env.GOOGLE_SERVICES_JSON;
 const googleServicesPlist = process.env.GOOGLE_SERVICES_PLIST;
 const isFirebaseConfigured = Boolean(googleServicesJson && googleServicesPlist);
 
-const FIREBASE_PLUGINS = ['@react-native-firebase/app', '@react-native-firebase/crashlytics'];
+// Android would start Firebase from its file alone, and crash without the Crashlytics plugin.
+if (!isFirebaseConfigured && (googleServicesJson || googleServicesPlist)) {
+  throw new Error('Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST, or neither.');
+}
+
+const FIREBASE_PLUGINS = [
+  // With Swift Package Manager, Crashlytics 26.4 looks for the plist in the wrong directory and
+  // fails the build: https://github.com/invertase/react-native-firebase/issues/9304
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+];
 
 const PLUGINS = [
   // The Firebase packages are linked in every build, and require dynamic frameworks on iOS.
