@@ -19,6 +19,9 @@ export const cipher = {
     const key = await AESEncryptionKey.import(encodedKey, 'base64');
     // Android's fromCombined takes only bytes.
     const sealedData = AESSealedData.fromCombined(decodeBase64(ciphertext));
-    return new TextDecoder().decode(await aesDecryptAsync(sealedData, key));
+    const buffer = await aesDecryptAsync(sealedData, key);
+    // Android returns its whole output buffer, which older providers size to include the tag.
+    const byteCount = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+    return new TextDecoder().decode(buffer.subarray(0, byteCount));
   },
 };
