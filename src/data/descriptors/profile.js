@@ -42,6 +42,7 @@ export const profile = defineResource({
           label: 'Emergency number',
           type: 'serviceNumber',
           example: '911',
+          hint: 'Filled in from your phone’s region. Check that it’s right where you live.',
           requiredMessage: 'Enter the number that your sitter should call in an emergency.',
         },
         {

@@ -3,18 +3,19 @@ import { getCalendars, getLocales } from 'expo-localization';
 // Reaches the emergency services from a mobile phone in most other countries.
 const DEFAULT_EMERGENCY_NUMBER = '112';
 
+// Space-separated region codes. Each number is in libphonenumber's list for its region.
 const REGIONS_BY_EMERGENCY_NUMBER = {
-  911: ['AR', 'CA', 'CR', 'DO', 'EC', 'MX', 'PA', 'PH', 'PR', 'US', 'UY'],
-  999: ['AE', 'GB', 'HK', 'MY', 'QA'],
-  119: ['JP', 'KR', 'TW'],
-  '000': ['AU'],
-  101: ['IL'],
-  111: ['NZ'],
-  120: ['CN'],
-  123: ['CO'],
-  131: ['CL'],
-  192: ['BR'],
-  995: ['SG'],
+  911: 'AG AI AR AS AW BM BS BZ CA CR DM DO EC FJ GD GU KN KY LC MH MP MS MX PA PH PR PW PY SV TC TO TV US UY VC VG VI',
+  999: 'AE BD BH FK GB HK IM MO MY QA SC UG',
+  119: 'JP KR TW',
+  '000': 'AU',
+  101: 'IL',
+  111: 'NZ',
+  120: 'CN',
+  123: 'CO',
+  131: 'CL',
+  192: 'BR',
+  995: 'SG',
 };
 
 // Elsewhere the number stays empty, since a foreign one would mislead a sitter.
@@ -34,7 +35,7 @@ export function getRegionDefaults() {
   const [{ timeZone }] = getCalendars();
   const region = regionCode ?? 'US';
   const emergencyNumber = Object.keys(REGIONS_BY_EMERGENCY_NUMBER).find((number) =>
-    REGIONS_BY_EMERGENCY_NUMBER[number].includes(region),
+    REGIONS_BY_EMERGENCY_NUMBER[number].split(' ').includes(region),
   );
 
   return {
