@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { OtpInput } from 'react-native-otp-entry';
 
 import { sizes, spacing, typography } from '../constants/theme';
@@ -39,6 +39,7 @@ export function CodeField({
         textInputProps={{
           'aria-label': label,
           value,
+          style: styles.input,
           maxLength: undefined,
           onChangeText: (text) => onChange(text.replace(/\D/g, '').slice(0, length)),
           ...(!isOneTimeCode && { autoComplete: 'off', textContentType: 'none' }),
@@ -55,6 +56,8 @@ export function CodeField({
 }
 
 const styles = StyleSheet.create({
+  // OtpInput sets an opacity of 0 on Android, where TalkBack skips a fully transparent view.
+  input: Platform.select({ android: { opacity: 0.02, color: 'transparent' }, default: {} }),
   cells: { gap: spacing.sm },
   cell: { flex: 1, height: sizes.button },
   focusedCell: { borderWidth: 2 },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
 import { FieldFrame, useInputBoxStyle } from './FieldFrame';
@@ -17,17 +17,25 @@ export function PickerField({
   icon = 'chevron-right',
   error,
   hint,
+  onPress,
   ...touchableProps
 }) {
   const { colors } = useAppTheme();
   const boxStyle = useInputBoxStyle({ error });
   const displayedValue = value || placeholder;
 
+  function handlePress() {
+    // A text field behind the picker would keep the focus, and the keyboard half of the screen.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <FieldFrame label={label} labelAccessory={labelAccessory} error={error} hint={hint}>
       <Touchable
         aria-label={[label, displayedValue, detail].filter(Boolean).join(', ')}
         {...touchableProps}
+        onPress={handlePress}
         style={[boxStyle, styles.box]}
       >
         <View style={styles.texts}>

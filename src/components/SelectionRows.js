@@ -28,7 +28,8 @@ export function SwitchRow({ isChecked, onChange, isDisabled, ...rowProps }) {
       {...rowProps}
       actions={
         <Switch
-          aria-label={rowProps.title}
+          // React Native's Switch does not translate `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={Boolean(isChecked)}
           onValueChange={onChange}
           disabled={isDisabled}

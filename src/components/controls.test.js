@@ -1,8 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 
 import { renderThemed } from '../../dev/testing/renderThemed';
-import { Button, CheckRow, Chip, CodeField, ListRow, SegmentedControl, TextField } from '.';
+import {
+  Button,
+  CheckRow,
+  Chip,
+  CodeField,
+  ListRow,
+  PickerField,
+  SegmentedControl,
+  SwitchRow,
+  TextField,
+} from '.';
 
 const DURATION_OPTIONS = [
   { value: 4, label: '4 h', accessibilityLabel: '4 hours' },
@@ -83,4 +93,25 @@ test.each([
   fireEvent.changeText(screen.getByLabelText('PIN'), typedText);
 
   expect(handleChange).toHaveBeenCalledWith(expectedCode);
+});
+
+test('a code field’s input is not fully transparent, which would hide it from TalkBack', () => {
+  renderThemed(<CodeField label="PIN" />);
+
+  expect(StyleSheet.flatten(screen.getByLabelText('PIN').props.style).opacity).toBeGreaterThan(0);
+});
+
+test('a switch passes its title to the native view as its label', () => {
+  renderThemed(<SwitchRow title="Require a PIN" />);
+
+  expect(screen.getByLabelText('Require a PIN')).toHaveProp('accessibilityLabel', 'Require a PIN');
+});
+
+test('opening a picker closes the keyboard', () => {
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+  renderThemed(<PickerField label="Back at" onPress={jest.fn()} />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back at' }));
+
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
 });

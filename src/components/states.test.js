@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler, ScrollView, StyleSheet } from 'react-native';
 
-import { renderThemed } from '../../dev/testing/renderThemed';
+import { PHONE_INSETS, renderThemed } from '../../dev/testing/renderThemed';
 import {
   ConfirmDialog,
   DialogHost,
@@ -54,6 +54,19 @@ test('the Android back button cancels a dialog and stays on the screen', async (
 
   expect(isHandled).toBe(true);
   expect(handleCancel).toHaveBeenCalledTimes(1);
+});
+
+test('a dialog shrinks to the space between the status bar and the keyboard', async () => {
+  const height = 300;
+  renderThemed(<ConfirmDialog isVisible title="Delete Leo?" confirmLabel="Delete" />);
+
+  await screen.findByText('Delete Leo?');
+  fireEvent(screen.getByLabelText('Delete Leo?'), 'layout', {
+    nativeEvent: { layout: { height } },
+  });
+
+  const { maxHeight } = StyleSheet.flatten(screen.UNSAFE_getByType(ScrollView).props.style);
+  expect(maxHeight).toBeLessThan(height - PHONE_INSETS.top - PHONE_INSETS.bottom);
 });
 
 test('a dialog hides the screen behind it from screen readers until it closes', async () => {

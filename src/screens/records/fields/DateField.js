@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton, PickerField, Row } from '../../../components';
 import { useServices } from '../../../context/ServicesContext';
@@ -12,11 +12,6 @@ export function DateField({ form, name, label }) {
   const { field, fieldState } = useController({ control: form.control, name });
   // The picker's upper limit while it is open, otherwise null.
   const [maximumDate, setMaximumDate] = useState(null);
-
-  function openPicker() {
-    Keyboard.dismiss();
-    setMaximumDate(new Date());
-  }
 
   function confirmDate(calendarDate) {
     setMaximumDate(null);
@@ -32,7 +27,7 @@ export function DateField({ form, name, label }) {
           placeholder="Choose a date"
           icon="calendar-today"
           error={fieldState.error?.message}
-          onPress={openPicker}
+          onPress={() => setMaximumDate(new Date())}
         />
       </View>
       {field.value ? (

@@ -22,7 +22,7 @@ function SearchDialog({ title, options, selectedOption, onSelect, onDismiss }) {
     >
       <TextField
         label="Search by name or country"
-        value={query}
+        // No `value`: it would pass the dialog's portal one render late, and move the cursor.
         onChangeText={setQuery}
         autoFocus
         autoCorrect={false}
