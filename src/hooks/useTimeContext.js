@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
+import { findSupportedTimeZone } from '../utils/timeZone';
 import { useGuide } from './useGuide';
 import { useIsForeground } from './useIsForeground';
 import { useClockOffsetMs } from './useLiveStatus';
@@ -39,7 +40,7 @@ export function useTimeContext() {
     const deviceTimeZone = getRegionDefaults().timeZone;
     return {
       now: new Date(deviceTime + clockOffsetMs),
-      timeZone: familyTimeZone ?? deviceTimeZone,
+      timeZone: findSupportedTimeZone(familyTimeZone ?? deviceTimeZone) ?? deviceTimeZone,
       deviceTimeZone,
     };
   }, [getRegionDefaults, familyTimeZone, deviceTime, clockOffsetMs]);
