@@ -5,7 +5,6 @@ import {
   ErrorState,
   IconButton,
   ListScreen,
-  Notice,
   QueryState,
   SectionTitle,
   Skeleton,
@@ -13,28 +12,11 @@ import {
 } from '../../components';
 import { usePastSessions } from '../../hooks/useCareSessions';
 import { useGuide } from '../../hooks/useGuide';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLiveStatus } from '../../hooks/useLiveStatus';
 import { useTimeContext } from '../../hooks/useTimeContext';
-import { formatTimestamp } from '../../utils/time';
+import { StaleDataNotice } from '../sync/StaleDataNotice';
 import { LiveSession } from './LiveSession';
 import { PastSessionRow } from './PastSessionRow';
-
-/** Without this, an unreachable server would look like a sitter with nothing to report. */
-function StaleFeedNotice({ liveQuery, timeContext }) {
-  const isOnline = useIsOnline();
-
-  if (!isOnline || !liveQuery.isRefetchError) {
-    return null;
-  }
-  return (
-    <Notice
-      icon="sync-problem"
-      message={`Can’t get updates right now. Last updated ${formatTimestamp(liveQuery.dataUpdatedAt, timeContext)}.`}
-      action={{ label: 'Retry', onPress: () => liveQuery.refetch() }}
-    />
-  );
-}
 
 function NextPageState({ pastQuery }) {
   if (pastQuery.isFetchNextPageError) {
@@ -77,7 +59,7 @@ export function ActivityScreen({ navigation }) {
       onRefresh={() => Promise.all([liveQuery.refetch(), pastQuery.refetch()])}
       ListHeaderComponent={
         <>
-          <StaleFeedNotice liveQuery={liveQuery} timeContext={timeContext} />
+          <StaleDataNotice query={liveQuery} timeContext={timeContext} />
           {liveSessions.map((session) => (
             <LiveSession
               key={session.id}

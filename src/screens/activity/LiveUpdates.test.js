@@ -8,7 +8,7 @@ import {
   renderSharingApp,
   SERVER_TIME,
 } from '../../../dev/testing/sharingScenario';
-import { POLL_INTERVAL_MS } from '../../constants/sharing';
+import { IDLE_POLL_INTERVAL_MS, POLL_INTERVAL_MS } from '../../constants/sharing';
 
 const NEW_ENTRY = { type: 'meal', text: 'Pasta', updatedAt: '2027-01-09T23:41:00.123Z' };
 
@@ -80,6 +80,41 @@ test('an unreachable server is reported above the last entries', async () => {
 
   expect(await screen.findByText(/^Can’t get updates right now/)).toBeOnTheScreen();
   expect(screen.getByText('Out after one song')).toBeOnTheScreen();
+});
+
+test('an unreachable server is reported above the links', async () => {
+  const { api } = await renderSharingApp(createLiveLink);
+  await pressControl('Share', 'tab');
+  await screen.findByText('Maya’s link');
+
+  api.isReachable = false;
+  await advanceTime(2 * POLL_INTERVAL_MS);
+
+  expect(await screen.findByText(/^Can’t get updates right now/)).toBeOnTheScreen();
+});
+
+test("a poll shows another phone's allergy without a hint", async () => {
+  const { parent, guide } = await renderSharingApp();
+  await pressControl(/^Children, /);
+  await screen.findByText('Allergies: Peanuts, tree nuts');
+  const [leo] = guide.children;
+
+  await parent.put(`/v1/children/${leo.id}`, { ...leo, allergies: 'Sesame' });
+  await advanceTime(IDLE_POLL_INTERVAL_MS);
+
+  expect(await screen.findByText('Allergies: Sesame')).toBeOnTheScreen();
+});
+
+test('dose times from before a long pause are marked until a poll answers', async () => {
+  const { api } = await openActivity();
+  await pressControl('Medicines');
+  await setIsForeground(false);
+  await advanceTime(10 * IDLE_POLL_INTERVAL_MS);
+
+  api.handlers.getLiveStatus = () => new Promise(() => {});
+  await setIsForeground(true);
+
+  expect(await screen.findByText(/may be out of date/)).toBeOnTheScreen();
 });
 
 test('an offline cold start shows the cached entries and the Offline banner', async () => {

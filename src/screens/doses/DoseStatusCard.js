@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Button, Card, ListRow, Row, Text } from '../../components';
+import { Badge, Button, Card, ListRow, Row } from '../../components';
 import { ActionDialog } from '../../components/ActionDialog';
 import { DOSE_FLAG_LABELS } from '../../constants/sharing';
 import { spacing } from '../../constants/theme';
 import { useRetractDose } from '../../hooks/useDoses';
 import { useGuide } from '../../hooks/useGuide';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLiveStatus } from '../../hooks/useLiveStatus';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { describeLastDose, describeNextDose, findDoseStatus } from '../../utils/dose';
 import { formatTimestamp } from '../../utils/time';
+import { StaleDosesNotice } from './StaleDosesNotice';
 
 function RetractDoseDialog({ dose, timeContext, onClose }) {
   const { mutateAsync: retractDose } = useRetractDose();
@@ -91,7 +91,6 @@ function MedicineStatus({ childId, medicine, doseStatuses, timeContext }) {
 export function DoseStatusCard({ childId, title = 'Doses' }) {
   const child = useGuide().data?.children.find(({ id }) => id === childId);
   const liveQuery = useLiveStatus();
-  const isOnline = useIsOnline();
   const timeContext = useTimeContext();
 
   if (!child?.medicines?.length) {
@@ -108,11 +107,7 @@ export function DoseStatusCard({ childId, title = 'Doses' }) {
           timeContext={timeContext}
         />
       ))}
-      {(!isOnline || liveQuery.isError) && (
-        <Text variant="label" tone="warning" style={styles.staleNotice}>
-          Without a connection, these times may be out of date.
-        </Text>
-      )}
+      <StaleDosesNotice liveQuery={liveQuery} timeContext={timeContext} />
     </Card>
   );
 }
@@ -121,5 +116,4 @@ const styles = StyleSheet.create({
   medicine: { paddingBottom: spacing.md },
   badge: { maxWidth: '100%', paddingTop: spacing.xs },
   logButton: { flexGrow: 1 },
-  staleNotice: { paddingVertical: spacing.md },
 });

@@ -16,6 +16,7 @@ import { describeMedicine } from '../../utils/medicine';
 import { joinDetails } from '../../utils/text';
 import { formatDayAndTime } from '../../utils/time';
 import { InstantField } from '../share/InstantField';
+import { StaleDosesNotice } from './StaleDosesNotice';
 
 function DoseForm({ header, child, medicine }) {
   const navigation = useNavigation();
@@ -23,7 +24,8 @@ function DoseForm({ header, child, medicine }) {
   const { showToast, showError } = useToast();
   const isOnline = useIsOnline();
   const timeContext = useTimeContext();
-  const doseStatuses = useLiveStatus({ isWatched: true }).data?.doseStatuses;
+  const liveQuery = useLiveStatus({ isWatched: true });
+  const doseStatuses = liveQuery.data?.doseStatuses;
   const creation = useCreateDose();
   // Null is "now", which the server's clock supplies.
   const [givenAt, setGivenAt] = useState(null);
@@ -72,6 +74,7 @@ function DoseForm({ header, child, medicine }) {
         {doseStatuses && (
           <ListRow title={describeLastDose(doseStatus, timeContext)} icon="history" tone="blue" />
         )}
+        <StaleDosesNotice liveQuery={liveQuery} timeContext={timeContext} />
       </Card>
       <Card>
         <InstantField

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { respondWith } from '../../../dev/testing/createTestApi';
 import { pressControl } from '../../../dev/testing/interactions';
@@ -16,13 +16,13 @@ async function openMedicines(lastDoseAuthor) {
     nextAllowedAt: '2027-01-10T05:15:00Z',
     flagIfGivenNow: 'early',
   });
-  await renderSharingApp(
+  const app = await renderSharingApp(
     (guide) => ({ doseStatuses: lastDoseAuthor ? [createDoseStatus(guide.children)] : [] }),
     { handlers },
   );
   await pressControl('Activity', 'tab');
   await pressControl('Medicines');
-  return { ...handlers, dose };
+  return { ...app, ...handlers, dose };
 }
 
 async function openDoseForm() {
@@ -68,4 +68,14 @@ test("a sitter's dose cannot be taken back", async () => {
   await screen.findByText('Last dose 6:15 PM, by a sitter');
 
   expect(screen.queryByRole('button', { name: 'Undo last dose' })).toBeNull();
+});
+
+test('without a connection the form says that the last dose may be out of date', async () => {
+  const { services } = await openMedicines();
+  await openDoseForm();
+  await screen.findByText('Just now');
+
+  act(() => services.network.setIsOnline(false));
+
+  expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
 });

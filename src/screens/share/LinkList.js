@@ -5,6 +5,7 @@ import { useGuide } from '../../hooks/useGuide';
 import { useShareLinks } from '../../hooks/useShareLinks';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { isLinkActive } from '../../utils/shareLink';
+import { StaleDataNotice } from '../sync/StaleDataNotice';
 import { CardSeparator } from './CardSeparator';
 import { LinkCard } from './LinkCard';
 
@@ -24,6 +25,11 @@ export function LinkList({ canEdit, emptyState, renderFooter, fab, header }) {
       header={header}
       fab={activeLinks.length > 0 && fab}
       onRefresh={linksQuery.refetch}
+      ListHeaderComponent={
+        linksQuery.isRefetchError ? (
+          <StaleDataNotice query={linksQuery} timeContext={timeContext} />
+        ) : null
+      }
       data={activeLinks}
       renderItem={({ item }) => (
         <LinkCard link={item} guide={guide} timeContext={timeContext} canEdit={canEdit} />
