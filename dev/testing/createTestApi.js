@@ -25,6 +25,16 @@ export function respondWithError(status, code) {
   return respondWith({ code, message: code, fields: {} }, status);
 }
 
+/** Returns a mock handler whose requests wait for `handler.respond({ status, body })`. */
+export function createDeferredHandler() {
+  let respond;
+  const response = new Promise((resolve) => (respond = resolve));
+  return Object.assign(
+    jest.fn(() => response),
+    { respond },
+  );
+}
+
 /**
  * Starts an in-memory API and routes the requests of every new axios client to it.
  *

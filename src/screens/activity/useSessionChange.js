@@ -4,10 +4,10 @@ import { useUpdateCareSession } from '../../hooks/useCareSessions';
 /** A one-tap update of a session. `pendingUpdate` lets its control move before the response. */
 export function useSessionChange(sessionId) {
   const { showError } = useToast();
-  const { mutate, isPending, variables } = useUpdateCareSession(sessionId);
+  const { mutateAsync, isPending, variables } = useUpdateCareSession(sessionId);
 
   function changeSession(update) {
-    mutate(update, { onError: (error) => showError(error, () => changeSession(update)) });
+    mutateAsync(update).catch((error) => showError(error, () => changeSession(update)));
   }
   return { changeSession, pendingUpdate: isPending ? variables : undefined };
 }

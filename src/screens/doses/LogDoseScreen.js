@@ -13,6 +13,7 @@ import { useLiveStatus } from '../../hooks/useLiveStatus';
 import { useTimeContext } from '../../hooks/useTimeContext';
 import { describeLastDose, findDoseStatus, getDoseWarning } from '../../utils/dose';
 import { describeMedicine } from '../../utils/medicine';
+import { closeScreen } from '../../utils/navigation';
 import { joinDetails } from '../../utils/text';
 import { formatDayAndTime } from '../../utils/time';
 import { InstantField } from '../share/InstantField';
@@ -40,15 +41,15 @@ function DoseForm({ header, child, medicine }) {
 
   function handleLogged(dose) {
     haptics.succeed();
-    navigation.goBack();
+    closeScreen(navigation);
     showToast(joinDetails(['Dose logged', DOSE_FLAG_LABELS[dose.flag]]));
   }
 
   function logDose() {
-    creation.mutate(
-      { ...doseKey, givenAt: givenAt?.toISOString() },
-      { onSuccess: handleLogged, onError: (error) => showError(error, logDose) },
-    );
+    // Unlike the callbacks of `mutate`, the promise also settles after the screen has closed.
+    creation
+      .mutateAsync({ ...doseKey, givenAt: givenAt?.toISOString() })
+      .then(handleLogged, (error) => showError(error, logDose));
   }
 
   const submitLabel = warning ? 'Log it anyway' : 'Log dose';

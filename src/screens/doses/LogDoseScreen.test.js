@@ -1,8 +1,12 @@
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
-import { respondWith } from '../../../dev/testing/createTestApi';
-import { pressControl } from '../../../dev/testing/interactions';
-import { createExample, renderSharingApp } from '../../../dev/testing/sharingScenario';
+import { createDeferredHandler, respondWith } from '../../../dev/testing/createTestApi';
+import { leaveScreen, pressControl } from '../../../dev/testing/interactions';
+import {
+  createExample,
+  renderSharingApp,
+  UNAVAILABLE_RESPONSE,
+} from '../../../dev/testing/sharingScenario';
 
 /** Opens Medicines. With `lastDoseAuthor`, Leo had ibuprofen at 6:15 PM. */
 async function openMedicines(lastDoseAuthor) {
@@ -78,4 +82,19 @@ test('without a connection the form says that the last dose may be out of date',
   act(() => services.network.setIsOnline(false));
 
   expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
+});
+
+test('a dose that fails after its form was left can be retried', async () => {
+  const { api, createDose } = await openMedicines();
+  const deferredHandler = createDeferredHandler();
+  api.handlers.createDose = deferredHandler;
+  await openDoseForm();
+  await pressControl('Log dose');
+  await leaveScreen('Just now');
+
+  deferredHandler.respond(UNAVAILABLE_RESPONSE);
+  api.handlers.createDose = createDose;
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Dose logged')).toBeOnTheScreen();
 });

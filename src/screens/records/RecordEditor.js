@@ -6,6 +6,7 @@ import { useToast } from '../../context/ToastContext';
 import { getRecordName } from '../../data/resources';
 import { useChildPhotoActions } from '../../hooks/useChildPhoto';
 import { useRecordForm } from '../../hooks/useRecordForm';
+import { closeScreen } from '../../utils/navigation';
 import { DoseStatusCard } from '../doses/DoseStatusCard';
 import { CopyFromCard } from './CopyFromCard';
 import { DeleteRecordButton } from './DeleteRecordButton';
@@ -53,12 +54,7 @@ export function RecordEditor({ guide, resource, record, preset, title, focusFiel
     [navigation, hasDraft, showToast],
   );
 
-  function closeEditor() {
-    // After a double tap, or Back during a write, another screen is already on top.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
+  const closeEditor = () => closeScreen(navigation);
 
   async function finishSaving() {
     if (unsavedPhotoUri) {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fillField, pressControl } from '../../../dev/testing/interactions';
+import { createDeferredHandler } from '../../../dev/testing/createTestApi';
+import { fillField, leaveScreen, pressControl } from '../../../dev/testing/interactions';
 import {
   createLiveLink,
   renderSharingApp,
@@ -103,6 +104,19 @@ test('editing a link keeps its PIN', async () => {
   expect(api.handlers.updateShareLink.mock.lastCall[0].body).toEqual({
     petIds: [guide.pets[0].id],
   });
+});
+
+test('an edit that fails after the composer was left is reported', async () => {
+  const { api } = await openShareTab();
+  api.handlers.updateShareLink = createDeferredHandler();
+  await pressControl('Edit link');
+  await pressControl('Leo', 'checkbox');
+  await pressControl('Save changes');
+  await leaveScreen('Who is being looked after?');
+
+  api.handlers.updateShareLink.respond(UNAVAILABLE_RESPONSE);
+
+  expect(await screen.findByText('Try again in a moment.')).toBeOnTheScreen();
 });
 
 test('a link can be copied again', async () => {

@@ -6,7 +6,7 @@ import { useReminderPermission } from '../../../hooks/useExpiryReminders';
 import { useCreateShareLink, useUpdateShareLink } from '../../../hooks/useShareLinks';
 import { showFieldErrors } from '../../../hooks/useValidatedForm';
 import { toLinkInput, toLinkUpdate } from '../../../utils/composerValues';
-import { openTab } from '../../../utils/navigation';
+import { closeScreen, openTab } from '../../../utils/navigation';
 import { useSendLink } from '../useSendLink';
 
 /** Creates a link from the composer's values, or updates `link`, and then leaves the composer. */
@@ -29,12 +29,12 @@ export function useSaveLink({ form, guide, link, discardDraft }) {
     }
   }
 
-  function handleUpdated(updatedLink, { update: { pin } }) {
+  function handleUpdated(updatedLink, { pin }) {
     discardDraft();
     if (pin) {
       openTab(navigation, 'Share', 'LinkReady', { linkId: updatedLink.id, pin });
     } else {
-      navigation.goBack();
+      closeScreen(navigation);
     }
     showToast('Link updated');
   }
@@ -44,11 +44,15 @@ export function useSaveLink({ form, guide, link, discardDraft }) {
       showFieldErrors(form, error.fields);
       showError(error, form.handleSubmit(saveLink));
     }
+    // Unlike the callbacks of `mutate`, the promise also settles after the screen has closed.
     if (link) {
-      const variables = { linkId: link.id, update: toLinkUpdate(values, link, guide) };
-      update.mutate(variables, { onSuccess: handleUpdated, onError });
+      const changes = toLinkUpdate(values, link, guide);
+      update
+        .mutateAsync({ linkId: link.id, update: changes })
+        .then((updatedLink) => handleUpdated(updatedLink, changes), onError);
     } else {
-      creation.mutate(toLinkInput(values, guide), { onSuccess: handleCreated, onError });
+      const input = toLinkInput(values, guide);
+      creation.mutateAsync(input).then((createdLink) => handleCreated(createdLink, input), onError);
     }
   }
 
