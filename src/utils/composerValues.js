@@ -75,10 +75,12 @@ export function getRepeatedValues(link, guide) {
 }
 
 export function getLinkValues(link, guide) {
-  const { parentLocation, venuePhone, expectedReturn, note } = link;
+  const { childIds, petIds, parentLocation, venuePhone, expectedReturn, note } = link;
   return {
     ...getDefaultValues(guide),
     ...getRepeatedValues(link, guide),
+    childIds,
+    petIds,
     parentLocation,
     venuePhone,
     expectedReturn,
@@ -141,7 +143,8 @@ export function toLinkInput(values, guide) {
 /** Returns only the fields that differ from `link`, so that another phone's changes survive. */
 export function toLinkUpdate(values, link, guide) {
   const { pin, ...input } = toLinkInput(values, guide);
-  const update = getChangedValues(link, input);
+  // Both sides lack any child or pet that `guide` does not have yet, so it stays on the link.
+  const update = getChangedValues(toLinkInput(getLinkValues(link, guide), guide), input);
   if (pin !== '' || values.hasPin !== link.hasPin) {
     update.pin = pin;
   }

@@ -131,3 +131,17 @@ test.each([
     expected,
   );
 });
+
+describe('an edit to a link with a child that another phone has just added', () => {
+  const newerLink = { ...link, childIds: ['leo', 'mia'] };
+  const newerGuide = { ...guide, children: [...guide.children, { id: 'mia', createdAt }] };
+
+  test.each([
+    ['has not reached this phone', guide],
+    ['arrives while the form is open', newerGuide],
+  ])('keeps a child that %s', (description, guideAtSave) => {
+    const values = { ...getLinkValues(newerLink, guide), note: 'Pizza' };
+
+    expect(toLinkUpdate(values, newerLink, guideAtSave)).toEqual({ note: 'Pizza' });
+  });
+});
