@@ -60,9 +60,7 @@ export function ComposerForm({ title, guide, editedLink, lastLink, sitterId }) {
           action={{ label: 'Start over', onPress: resetValues }}
         />
       )}
-      {lastLink && !link && (
-        <RepeatCard {...cardProps} lastLink={lastLink} sitterId={sitterId} onReset={resetValues} />
-      )}
+      {lastLink && !link && <RepeatCard {...cardProps} lastLink={lastLink} sitterId={sitterId} />}
       <SubjectsCard {...cardProps} />
       <SectionsCard {...cardProps} />
       <DurationCard {...cardProps} />

@@ -2,7 +2,8 @@ import { useWatch } from 'react-hook-form';
 
 import { Card, CheckRow, Text } from '../../../components';
 import { usePastSessions } from '../../../hooks/useCareSessions';
-import { getRepeatedValues } from '../../../utils/composerValues';
+import { getDefaultValues, getRepeatedValues } from '../../../utils/composerValues';
+import { pickFields } from '../../../utils/merge';
 import { findSitter, getExcludedNames, getIncludedNames } from '../../../utils/shareLink';
 import { joinDetails, joinNames } from '../../../utils/text';
 
@@ -18,7 +19,7 @@ function describeValues(values, guide) {
 }
 
 /** "Same as last time": copies the choices of `lastLink`. `sitterId` overrides its sitter. */
-export function RepeatCard({ form, guide, lastLink, sitterId, onChange, onReset }) {
+export function RepeatCard({ form, guide, lastLink, sitterId, onChange }) {
   // A link forgets its sitter when the session ends; the session keeps it.
   const lastSession = usePastSessions().data?.find(
     ({ shareLinkId }) => shareLinkId === lastLink.id,
@@ -27,7 +28,12 @@ export function RepeatCard({ form, guide, lastLink, sitterId, onChange, onReset 
     { ...lastLink, sitterId: sitterId ?? lastLink.sitterId ?? lastSession?.sitterId },
     guide,
   );
-  const currentValues = useWatch({ control: form.control, name: Object.keys(repeatedValues) });
+  const fieldNames = Object.keys(repeatedValues);
+  const defaultValues = {
+    ...pickFields(getDefaultValues(guide), fieldNames),
+    sitterId: sitterId ?? null,
+  };
+  const currentValues = useWatch({ control: form.control, name: fieldNames });
   const isApplied = JSON.stringify(currentValues) === JSON.stringify(Object.values(repeatedValues));
   const excludedNames = getExcludedNames(repeatedValues, guide);
 
@@ -39,7 +45,7 @@ export function RepeatCard({ form, guide, lastLink, sitterId, onChange, onReset 
         icon="history"
         tone="blue"
         isChecked={isApplied}
-        onChange={(isChecked) => (isChecked ? onChange(repeatedValues) : onReset())}
+        onChange={(isChecked) => onChange(isChecked ? repeatedValues : defaultValues)}
       >
         {excludedNames.length > 0 && (
           <Text variant="label" tone="warning">

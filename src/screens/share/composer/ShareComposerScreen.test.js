@@ -198,6 +198,19 @@ test('"Same as last time" names who is left out and repeats the selection', asyn
   });
 });
 
+test('clearing "Same as last time" keeps the typed outing', async () => {
+  const { getSentBody } = await openComposer((family) =>
+    createLiveLink(family, { status: 'expired' }),
+  );
+  await pressControl(/^Same as last time/, 'checkbox');
+  await fillField('Where will you be?', 'The cinema');
+
+  await pressControl(/^Same as last time/, 'checkbox');
+  await createLink();
+
+  expect(getSentBody()).toMatchObject({ durationHours: 8, parentLocation: 'The cinema' });
+});
+
 test('typed text survives a restart', async () => {
   const { restartApp } = await openComposer();
   await fillField('Where will you be?', 'The cinema');
