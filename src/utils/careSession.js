@@ -50,7 +50,9 @@ export function getAllergyConfirmation(session, children, timeContext) {
   const allergicNames = sessionChildren
     .filter((child) => !isBlank(child.allergies) && !isNone(child.allergies))
     .map((child) => child.name);
-  const allergies = `${allergicNames.length > 0 ? `${joinNames(allergicNames)}’s` : 'the'} allergies`;
+  // `children` have today's allergies, which an ended session may not have shown.
+  const canName = session.state === 'live' && allergicNames.length > 0;
+  const allergies = `${canName ? `${joinNames(allergicNames)}’s` : 'the'} allergies`;
 
   const confirmedAt = session.allergiesConfirmedAt;
   if (!confirmedAt) {

@@ -32,6 +32,7 @@ test.each([
   [{ allergiesConfirmedAt: '2027-10-03T20:03:00Z' }, 'Read Leo’s allergies at 8:03\u00A0PM'],
   [{}, 'Hasn’t confirmed Leo’s allergies yet'],
   [{ subjects: [children[1]] }, 'Hasn’t confirmed the allergies yet'],
+  [{ state: 'ended' }, 'Didn’t confirm the allergies'],
   [{ openedAt: null }, undefined],
   [{ subjects: [] }, undefined],
 ])('the allergy confirmation with %j reads "%s"', (overrides, expected) => {

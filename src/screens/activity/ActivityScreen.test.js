@@ -35,6 +35,20 @@ test('a live session shows the allergy confirmation', async () => {
   expect(screen.getByText('Read Leo’s allergies at 5:03 PM')).toBeOnTheScreen();
 });
 
+test('a live session shows that an allergy has not reached the card', async () => {
+  await renderSharingApp(createLiveLink, { handlers: { updateChild: () => UNAVAILABLE_RESPONSE } });
+  await pressControl(/^Children, /);
+  await pressControl(/^Leo/);
+  await fillField('Allergies', 'Peanuts, eggs');
+  await pressControl('Save');
+  await waitFor(() => expect(screen.queryAllByLabelText('Allergies').length).toBe(0));
+  await pressControl('Back');
+
+  await pressControl('Activity', 'tab');
+
+  expect(await screen.findByText(/^Your changes to Leo are only on this phone/)).toBeOnTheScreen();
+});
+
 test('entries are listed newest first', async () => {
   await openLiveSession({ type: 'meal', occurredAt: '2027-01-09T22:50:00Z' }, { type: 'nap' });
 

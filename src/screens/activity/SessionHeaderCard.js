@@ -2,8 +2,10 @@ import { StyleSheet } from 'react-native';
 
 import { Card, IconButton, ListRow, Notice } from '../../components';
 import { spacing } from '../../constants/theme';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { getAllergyConfirmation, getSitterName } from '../../utils/careSession';
 import { findSitter } from '../../utils/shareLink';
+import { UnsentEditsNotice } from '../share/UnsentEditsNotice';
 import { usePhoneActions } from '../sitters/usePhoneActions';
 import { SitterAvatar } from './SitterAvatar';
 
@@ -12,6 +14,10 @@ export function SessionHeaderCard({ session, guide, detail, timeContext, childre
   const getPhoneActions = usePhoneActions();
   const sitter = findSitter(guide, session.sitterId);
   const confirmation = getAllergyConfirmation(session, guide.children, timeContext);
+  // The sitter has read and confirmed only what has reached the card.
+  const subjectEdits = useSyncStatus().unsentEdits.filter((edit) =>
+    session.subjects.some((subject) => subject.id === edit.recordId),
+  );
 
   return (
     <Card style={styles.card}>
@@ -34,6 +40,7 @@ export function SessionHeaderCard({ session, guide, detail, timeContext, childre
           message={confirmation.message}
         />
       )}
+      {session.state === 'live' && <UnsentEditsNotice edits={subjectEdits} />}
       {children}
     </Card>
   );
