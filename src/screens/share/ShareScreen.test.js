@@ -144,6 +144,20 @@ test('without a subscription a link can be revoked but not edited', async () => 
   expect(await screen.findByText('No active links')).toBeOnTheScreen();
 });
 
+test('without a subscription a revoked link loses its reminder', async () => {
+  const { api, services, state } = await renderSharingApp(async (guide, parent) => {
+    await parent.setSubscription('expired');
+    return createLiveLink(guide);
+  });
+  api.handlers.revokeShareLink = createLinkHandler(state, { status: 'revoked' });
+  await pressControl(/^Your links/);
+
+  await pressControl('Revoke');
+  await pressControl('Revoke link');
+
+  await waitFor(() => expect(services.reminders.replaceAll).toHaveBeenLastCalledWith([]));
+});
+
 describe('a child who is newer than an active link', () => {
   const title = 'Add Mia to your links?';
 
