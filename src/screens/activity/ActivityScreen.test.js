@@ -36,7 +36,9 @@ test('a live session shows the allergy confirmation', async () => {
 });
 
 test('a live session shows that an allergy has not reached the card', async () => {
-  await renderSharingApp(createLiveLink, { handlers: { updateChild: () => UNAVAILABLE_RESPONSE } });
+  await renderSharingApp((guide) => createLiveLink(guide), {
+    handlers: { updateChild: () => UNAVAILABLE_RESPONSE },
+  });
   await pressControl(/^Children, /);
   await pressControl(/^Leo/);
   await fillField('Allergies', 'Peanuts, eggs');

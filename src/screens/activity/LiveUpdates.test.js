@@ -83,7 +83,7 @@ test('an unreachable server is reported above the last entries', async () => {
 });
 
 test('an unreachable server is reported above the links', async () => {
-  const { api } = await renderSharingApp(createLiveLink);
+  const { api } = await renderSharingApp((guide) => createLiveLink(guide));
   await pressControl('Share', 'tab');
   await screen.findByText('Maya’s link');
 
