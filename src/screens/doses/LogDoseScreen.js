@@ -45,11 +45,15 @@ function DoseForm({ header, child, medicine }) {
     showToast(joinDetails(['Dose logged', DOSE_FLAG_LABELS[dose.flag]]));
   }
 
+  function handleError(error) {
+    showError({ ...error, message: `The dose isn’t logged yet. ${error.message}` }, logDose);
+  }
+
   function logDose() {
     // Unlike the callbacks of `mutate`, the promise also settles after the screen has closed.
     creation
       .mutateAsync({ ...doseKey, givenAt: givenAt?.toISOString() })
-      .then(handleLogged, (error) => showError(error, logDose));
+      .then(handleLogged, handleError);
   }
 
   const submitLabel = warning ? 'Log it anyway' : 'Log dose';

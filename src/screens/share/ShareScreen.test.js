@@ -116,7 +116,7 @@ test('an edit that fails after the composer was left is reported', async () => {
 
   api.handlers.updateShareLink.respond(UNAVAILABLE_RESPONSE);
 
-  expect(await screen.findByText('Try again in a moment.')).toBeOnTheScreen();
+  expect(await screen.findByText(/^The link isn’t saved yet/)).toBeOnTheScreen();
 });
 
 test('a link can be copied again', async () => {

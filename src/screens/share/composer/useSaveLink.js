@@ -42,7 +42,8 @@ export function useSaveLink({ form, guide, link, discardDraft }) {
   function saveLink(values) {
     function onError(error) {
       showFieldErrors(form, error.fields);
-      showError(error, form.handleSubmit(saveLink));
+      const message = `The link isn’t saved yet. ${error.message}`;
+      showError({ ...error, message }, form.handleSubmit(saveLink));
     }
     // Unlike the callbacks of `mutate`, the promise also settles after the screen has closed.
     if (link) {
