@@ -55,7 +55,7 @@ func TestFiftyParallelOpensMakeOneSession(t *testing.T) {
 	access := f.resolveCard(link, "")
 
 	runConcurrently(50, func(int) {
-		_, err := f.service.OpenCard(t.Context(), access, 1)
+		_, err := f.service.OpenCard(t.Context(), access)
 		assert.NoError(t, err)
 	})
 

@@ -57,7 +57,7 @@ func TestEveryCardCallNeedsThePIN(t *testing.T) {
 	getError := func(_ any, err error) error { return err }
 
 	for _, err := range []error{
-		getError(f.service.OpenCard(ctx, access, 1)),
+		getError(f.service.OpenCard(ctx, access)),
 		getError(f.service.ReadCard(ctx, access, 1)),
 		getError(f.service.ReadOfflineCard(ctx, access)),
 		getError(f.service.ReadCardPhoto(ctx, access, uuid.New())),

@@ -147,9 +147,9 @@ func (f *family) resolveCard(link contract.ShareLink, pass string) *service.Card
 
 func (f *family) openCard(link contract.ShareLink) model.CardView {
 	f.t.Helper()
-	view, err := f.service.OpenCard(f.t.Context(), f.resolveCard(link, ""), model.MaximumEntriesPerSession)
+	_, err := f.service.OpenCard(f.t.Context(), f.resolveCard(link, ""))
 	require.NoError(f.t, err)
-	return view
+	return f.readCard(link)
 }
 
 func (f *family) readCard(link contract.ShareLink) model.CardView {

@@ -128,12 +128,12 @@ func (p *cardPage) addSession(view model.CardView, formatter timeFormatter) {
 	p.LatestParentNote = findEntry(p.Entries, func(entry entryView) bool { return entry.IsParentNote })
 }
 
-// calculateLifetime counts from the end of the minute, since a cached page is served until then.
+// calculateLifetime leaves out the time for which this page may be served from the cache.
 func calculateLifetime(view model.CardView) time.Duration {
 	if view.ExpiresAt == nil {
 		return permanentLinkLifetime
 	}
-	return view.ExpiresAt.Sub(view.Now.Truncate(time.Minute).Add(time.Minute))
+	return view.ExpiresAt.Sub(view.Now.Add(cachedPageLifetime))
 }
 
 func buildHeader(sitterName string, snapshot model.CardSnapshot) (greeting, heading string) {

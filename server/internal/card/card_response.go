@@ -11,14 +11,26 @@ import (
 	"backsoon/server/internal/model"
 )
 
-func (h *handlers) respondWithCard(request linkRequest, view model.CardView, options cardOptions) error {
-	if !strings.Contains(request.Request().Header.Get(echo.HeaderAcceptEncoding), "gzip") {
-		return request.respondWithPage(http.StatusOK, pageKindCard, "card", request.buildCard(view, options))
+// respondWithCard reads the card's entries and doses only if its page is not cached.
+func (h *handlers) respondWithCard(request linkRequest, options cardOptions, entryLimit int) error {
+	// A cached page reaches no service call that would check the PIN.
+	if err := request.access.RequirePass(); err != nil {
+		return err
 	}
-	options.Path = request.getCardPath()
-	key := pageKey{options: options, contentVersion: view.ContentVersion, entryCount: len(view.Entries)}
-	page, err := h.pages.getCompressedPage(key, view.Now, func() ([]byte, error) {
-		return renderTemplate("card", request.buildCard(view, options))
+	if !strings.Contains(request.Request().Header.Get(echo.HeaderAcceptEncoding), "gzip") {
+		page, err := h.loadCardPage(request, options, entryLimit)
+		if err != nil {
+			return err
+		}
+		return request.respondWithPage(http.StatusOK, pageKindCard, "card", page)
+	}
+	key := pageKey{linkID: request.access.GetLinkID(), options: options, entryLimit: entryLimit}
+	compressed, err := h.pages.getCompressedPage(key, request.access.GetContentVersion(), h.service.Now(), func() ([]byte, error) {
+		page, err := h.loadCardPage(request, options, entryLimit)
+		if err != nil {
+			return nil, err
+		}
+		return renderTemplate("card", page)
 	})
 	if err != nil {
 		return err
@@ -27,7 +39,20 @@ func (h *handlers) respondWithCard(request linkRequest, view model.CardView, opt
 	header.Set(pageKindHeader, pageKindCard)
 	// The server's compression middleware passes an encoded body through.
 	header.Set(echo.HeaderContentEncoding, "gzip")
-	return request.HTMLBlob(http.StatusOK, page)
+	return request.HTMLBlob(http.StatusOK, compressed)
+}
+
+func (h *handlers) loadCardPage(request linkRequest, options cardOptions, entryLimit int) (page cardPage, err error) {
+	var view model.CardView
+	if options.IsOfflineCopy {
+		view, err = h.service.ReadOfflineCard(request.getContext(), request.access)
+	} else {
+		view, err = h.service.ReadCard(request.getContext(), request.access, entryLimit)
+	}
+	if err != nil {
+		return page, err
+	}
+	return request.buildCard(view, options), nil
 }
 
 func (r linkRequest) buildCard(view model.CardView, options cardOptions) cardPage {

@@ -45,7 +45,10 @@ func (r linkRequest) respondWithGate(status int, page gatePage) error {
 func (h *handlers) respondWithFailure(request linkRequest, err error) error {
 	page := h.describeFailure(request, api.ConvertError(err))
 	if request.access != nil {
-		page.EmergencyNumber = buildEmergencyNumber(request.access.GetEmergencyNumber())
+		// The page is still needed when the failure is that the snapshot cannot be read.
+		if number, readErr := request.access.GetEmergencyNumber(); readErr == nil {
+			page.EmergencyNumber = buildEmergencyNumber(number)
+		}
 	}
 	page.UndeliveredText = describeUndeliveredForm(request.getForm())
 

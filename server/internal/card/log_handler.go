@@ -49,7 +49,7 @@ func (h *handlers) submitLogForm(request linkRequest) error {
 	}
 	form := request.getForm()
 	page := request.buildCard(view, cardOptions{
-		EndedSessionID: findEndedSessionID(view, form.Get("sessionId")),
+		EndedSessionID: request.findEndedSessionID(form.Get("sessionId")),
 		draft: &logDraft{
 			Type:       form.Get("type"),
 			Medicine:   form.Get("medicine"),

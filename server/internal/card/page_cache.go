@@ -6,64 +6,97 @@ import (
 	"sync"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/klauspost/compress/gzhttp/writer/gzkp"
-	"github.com/klauspost/compress/gzip"
 )
 
-const maximumCachedByteCount = 6 << 20
+const (
+	// About 400 cards. The garbage collector doubles this in resident memory.
+	maximumCachedByteCount = 6 << 20
+	// Level 6 is as fast as the default on a card, and smaller. Level 7 takes twice the time.
+	compressionLevel = 6
+	// No content version lasts longer.
+	cachedPageLifetime = time.Minute
+)
 
-// pageKey holds everything that a card's HTML depends on.
+// pageKey holds what a card's HTML depends on, beside the link's content version.
 type pageKey struct {
-	options        cardOptions
-	contentVersion string
-	entryCount     int
+	linkID     uuid.UUID
+	options    cardOptions
+	entryLimit int
 }
 
-// pageCache keeps compressed cards, since rendering and compressing cost several times the
-// queries. It is consulted after the link and the PIN are checked, and a key names the content's
-// version, so nothing needs invalidating on any instance. Every version ends with its minute,
-// which is when the cache empties.
+type cachedPage struct {
+	contentVersion string
+	renderedAt     time.Time
+	compressed     []byte
+}
+
+// pageCache keeps compressed cards, since reading, rendering and compressing one costs ten times
+// the link's query. It is consulted after the link and the PIN are checked, and a page is served
+// only for its own content version, so nothing needs invalidating on any instance.
 type pageCache struct {
 	mutex     sync.Mutex
-	minute    time.Time
-	pages     map[pageKey][]byte
+	pages     map[pageKey]cachedPage
 	byteCount int
+	sweptAt   time.Time
+}
+
+func newPageCache() *pageCache {
+	return &pageCache{pages: map[pageKey]cachedPage{}}
 }
 
 // getCompressedPage returns the gzip of render's result, calling render only on a miss.
-func (c *pageCache) getCompressedPage(key pageKey, now time.Time, render func() ([]byte, error)) ([]byte, error) {
-	if page := c.findPage(key, now); page != nil {
-		return page, nil
+func (c *pageCache) getCompressedPage(key pageKey, contentVersion string, now time.Time, render func() ([]byte, error)) ([]byte, error) {
+	if page := c.findPage(key); page.contentVersion == contentVersion {
+		return page.compressed, nil
 	}
 	html, err := render()
 	if err != nil {
 		return nil, err
 	}
 	var compressed bytes.Buffer
-	writer := gzkp.NewWriter(&compressed, gzip.DefaultCompression)
+	writer := gzkp.NewWriter(&compressed, compressionLevel)
 	_, err = writer.Write(html)
 	if err = errors.Join(err, writer.Close()); err != nil {
 		return nil, err
 	}
-	page := bytes.Clone(compressed.Bytes())
-	c.addPage(key, page)
-	return page, nil
+	page := cachedPage{contentVersion: contentVersion, renderedAt: now, compressed: bytes.Clone(compressed.Bytes())}
+	c.replacePage(key, page)
+	return page.compressed, nil
 }
 
-func (c *pageCache) findPage(key pageKey, now time.Time) []byte {
+// findPage returns the zero value if key has no page.
+func (c *pageCache) findPage(key pageKey) cachedPage {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	if minute := now.Truncate(time.Minute); !minute.Equal(c.minute) {
-		c.minute, c.pages, c.byteCount = minute, map[pageKey][]byte{}, 0
-	}
 	return c.pages[key]
 }
 
-func (c *pageCache) addPage(key pageKey, page []byte) {
+// replacePage stores nothing while the cache is full.
+func (c *pageCache) replacePage(key pageKey, page cachedPage) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	if c.byteCount+len(page) <= maximumCachedByteCount {
-		c.pages[key] = page
-		c.byteCount += len(page)
+	if page.renderedAt.Sub(c.sweptAt) >= cachedPageLifetime {
+		c.deleteExpiredPages(page.renderedAt)
 	}
+	c.deletePage(key)
+	if c.byteCount+len(page.compressed) <= maximumCachedByteCount {
+		c.pages[key] = page
+		c.byteCount += len(page.compressed)
+	}
+}
+
+func (c *pageCache) deleteExpiredPages(now time.Time) {
+	c.sweptAt = now
+	for key, page := range c.pages {
+		if now.Sub(page.renderedAt) >= cachedPageLifetime {
+			c.deletePage(key)
+		}
+	}
+}
+
+func (c *pageCache) deletePage(key pageKey) {
+	c.byteCount -= len(c.pages[key].compressed)
+	delete(c.pages, key)
 }

@@ -32,7 +32,7 @@ func (h *handlers) submitOpen(request linkRequest) error {
 	if request.access.RequirePass() != nil && !request.expectsJSON() {
 		return request.completePost("")
 	}
-	if _, err := h.service.OpenCard(request.getContext(), request.access, 0); err != nil {
+	if _, err := h.service.OpenCard(request.getContext(), request.access); err != nil {
 		return err
 	}
 	return request.completePost("/content")

@@ -15,11 +15,12 @@ import (
 const recentEntryLimit = 30
 
 func (h *handlers) openCard(request linkRequest) error {
-	view, err := h.service.OpenCard(request.getContext(), request.access, recentEntryLimit)
+	access, err := h.service.OpenCard(request.getContext(), request.access)
 	if err != nil {
 		return err
 	}
-	return h.respondWithCard(request, view, cardOptions{})
+	request.access = access
+	return h.respondWithCard(request, cardOptions{}, recentEntryLimit)
 }
 
 // getContent serves the card without starting a session. An unchanged card costs one query and no body.
@@ -39,33 +40,25 @@ func (h *handlers) getContent(request linkRequest) error {
 	if request.QueryParam("entries") == "all" {
 		entryLimit = model.MaximumEntriesPerSession
 	}
-	view, err := h.service.ReadCard(request.getContext(), request.access, entryLimit)
-	if err != nil {
-		return err
-	}
-	options := cardOptions{EndedSessionID: findEndedSessionID(view, request.QueryParam("session"))}
+	options := cardOptions{EndedSessionID: request.findEndedSessionID(request.QueryParam("session"))}
 	// The "session ended" page has no list in which a form's entry would show.
 	if options.EndedSessionID != "" && request.QueryParam("logged") != "" {
 		options.Message = "Your entry was saved."
 	}
-	return h.respondWithCard(request, view, options)
+	return h.respondWithCard(request, options, entryLimit)
 }
 
 // findEndedSessionID returns pageSessionID if it names a session other than the live one, else "".
-func findEndedSessionID(view model.CardView, pageSessionID string) string {
+func (r linkRequest) findEndedSessionID(pageSessionID string) string {
 	sessionID, err := uuid.Parse(pageSessionID)
-	if err != nil || (view.Session != nil && view.Session.ID == sessionID) {
+	if err != nil || r.access.IsLiveSession(sessionID) {
 		return ""
 	}
 	return sessionID.String()
 }
 
 func (h *handlers) getOfflineCopy(request linkRequest) error {
-	view, err := h.service.ReadOfflineCard(request.getContext(), request.access)
-	if err != nil {
-		return err
-	}
-	return h.respondWithCard(request, view, cardOptions{IsOfflineCopy: true})
+	return h.respondWithCard(request, cardOptions{IsOfflineCopy: true}, 0)
 }
 
 // downloadEmergencySheet uses the offline allow-list, since the file outlives the link.

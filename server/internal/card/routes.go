@@ -15,12 +15,12 @@ type handlers struct {
 	service     *service.Service
 	config      config.Config
 	crossOrigin *http.CrossOriginProtection
-	pages       pageCache
+	pages       *pageCache
 }
 
 // RegisterRoutes adds the routes under /c/ and the document routes.
 func RegisterRoutes(router *api.Router, service *service.Service, settings config.Config) {
-	h := &handlers{service: service, config: settings, crossOrigin: http.NewCrossOriginProtection()}
+	h := &handlers{service: service, config: settings, crossOrigin: http.NewCrossOriginProtection(), pages: newPageCache()}
 
 	router.Handle(http.MethodPost, "/v1/documents/card-preview", h.renderCardPreview)
 	router.Handle(http.MethodPost, "/v1/documents/print", h.renderPrintDocument)

@@ -17,6 +17,8 @@ const (
 	probeInterval  = 250 * time.Millisecond
 	// keyLifetime outlasts a key's minute even where instances' clocks differ.
 	keyLifetime = 2 * time.Minute
+	// A pipeline has under 1 KiB. The default buffers take 256 KiB for each connection.
+	bufferByteCount = 4 << 10
 )
 
 // Limit allows MaximumCount requests for Key in each minute.
@@ -37,6 +39,7 @@ func New(options redis.Options, logger *slog.Logger) *Limiter {
 	options.ContextTimeoutEnabled = true
 	options.MaxRetries = -1
 	options.DialerRetries = 1
+	options.PipelineReadBufferSize, options.PipelineWriteBufferSize = bufferByteCount, bufferByteCount
 	return &Limiter{client: redis.NewClient(&options), logger: logger}
 }
 

@@ -49,9 +49,15 @@ func (a *CardAccess) GetLinkID() uuid.UUID {
 	return a.card.Link.ID
 }
 
+// IsLiveSession reports whether sessionID names the link's live session.
+func (a *CardAccess) IsLiveSession(sessionID uuid.UUID) bool {
+	return a.card.Link.LiveSession != nil && a.card.Link.LiveSession.ID == sessionID
+}
+
 // GetEmergencyNumber returns the only part of the guide that is available before the PIN.
-func (a *CardAccess) GetEmergencyNumber() string {
-	return a.card.Snapshot.EmergencyNumber
+func (a *CardAccess) GetEmergencyNumber() (string, error) {
+	snapshot, err := a.card.DecodeSnapshot()
+	return snapshot.EmergencyNumber, err
 }
 
 // GetLockedUntil returns nil unless a lockout is in force.
@@ -60,12 +66,22 @@ func (a *CardAccess) GetLockedUntil() *time.Time {
 }
 
 // GetContentVersion changes with anything that the card shows, and needs no query.
-// It includes the minute, since dose warnings and the expiry notice depend on the time.
+// It also changes once a minute, since dose warnings and the expiry notice depend on the time.
 func (a *CardAccess) GetContentVersion() string {
 	// Starting a session saves the link, so a session's revision needs no id beside it.
 	var sessionRevision int64
 	if session := a.card.Link.LiveSession; session != nil {
 		sessionRevision = session.Revision
 	}
-	return fmt.Sprintf("%d-%d-%t-%d", a.card.Link.Revision, sessionRevision, a.card.IsEntitled, a.now.Truncate(time.Minute).Unix())
+	// Minutes count from the link's creation. The clock's would make all open cards render at once.
+	linkAgeMinutes := a.now.Sub(a.card.Link.CreatedAt) / time.Minute
+	return fmt.Sprintf("%d-%d-%t-%d", a.card.Link.Revision, sessionRevision, a.card.IsEntitled, linkAgeMinutes)
+}
+
+// readSnapshot returns the link's copy of the guide to a browser that has passed the PIN.
+func (a *CardAccess) readSnapshot() (model.CardSnapshot, error) {
+	if err := a.RequirePass(); err != nil {
+		return model.CardSnapshot{}, err
+	}
+	return a.card.DecodeSnapshot()
 }

@@ -13,13 +13,13 @@ import (
 // An open is written at most this often, which keeps reloading a card read-only.
 const cardOpenResolution = time.Minute
 
-// OpenCard is ReadCard that first records the open, starting a session if none is live.
-func (s *Service) OpenCard(ctx context.Context, access *CardAccess, entryLimit int) (view model.CardView, err error) {
+// OpenCard records an open, starting a session if none is live, and returns the access that sees it.
+func (s *Service) OpenCard(ctx context.Context, access *CardAccess) (*CardAccess, error) {
 	if err := access.RequirePass(); err != nil {
-		return view, err
+		return nil, err
 	}
 	if isOpenRecorded(access.card.Link, access.now) {
-		return s.ReadCard(ctx, access, entryLimit)
+		return access, nil
 	}
 
 	link, err := s.changeCardLink(ctx, access, func(tx *storage.Store, link *model.ShareLink, now time.Time) error {
@@ -31,20 +31,21 @@ func (s *Service) OpenCard(ctx context.Context, access *CardAccess, entryLimit i
 		return nil
 	})
 	if err != nil {
-		return view, err
+		return nil, err
 	}
 	s.publishHints(link.UserID, model.HintLinks, model.HintSessions)
 
 	// The pass is for the PIN that this request passed, in case it has changed since.
-	if access, err = s.ResolveCard(ctx, link.Token, s.createPass(access.card.Link)); err != nil {
-		return view, err
-	}
-	return s.ReadCard(ctx, access, entryLimit)
+	return s.ResolveCard(ctx, link.Token, s.createPass(access.card.Link))
 }
 
 // ReadCard returns the card with its live session's newest entryLimit entries. It writes nothing.
 func (s *Service) ReadCard(ctx context.Context, access *CardAccess, entryLimit int) (model.CardView, error) {
-	view, err := s.loadLinkView(ctx, access, access.card.Snapshot)
+	snapshot, err := access.readSnapshot()
+	if err != nil {
+		return model.CardView{}, err
+	}
+	view, err := s.loadLinkView(ctx, access, snapshot)
 	session := access.card.Link.LiveSession
 	if err != nil || session == nil || session.EntryCount == 0 {
 		return view, err
@@ -57,15 +58,20 @@ func (s *Service) ReadCard(ctx context.Context, access *CardAccess, entryLimit i
 
 // ReadOfflineCard returns the part of the card that a browser may store. It writes nothing.
 func (s *Service) ReadOfflineCard(ctx context.Context, access *CardAccess) (model.CardView, error) {
-	return s.loadLinkView(ctx, access, model.BuildOfflineSnapshot(access.card.Snapshot))
+	snapshot, err := access.readSnapshot()
+	if err != nil {
+		return model.CardView{}, err
+	}
+	return s.loadLinkView(ctx, access, model.BuildOfflineSnapshot(snapshot))
 }
 
 // ReadCardPhoto returns the JPEG of a child whom the link includes.
 func (s *Service) ReadCardPhoto(ctx context.Context, access *CardAccess, childID uuid.UUID) ([]byte, error) {
-	if err := access.RequirePass(); err != nil {
+	snapshot, err := access.readSnapshot()
+	if err != nil {
 		return nil, err
 	}
-	child := access.card.Snapshot.FindChild(childID)
+	child := snapshot.FindChild(childID)
 	if child == nil || child.PhotoID == nil {
 		return nil, model.ErrNotFound
 	}
@@ -95,9 +101,6 @@ func (s *Service) CheckIn(ctx context.Context, access *CardAccess, input model.C
 }
 
 func (s *Service) loadLinkView(ctx context.Context, access *CardAccess, snapshot model.CardSnapshot) (view model.CardView, err error) {
-	if err := access.RequirePass(); err != nil {
-		return view, err
-	}
 	view = model.NewCardView(access.card.Link, snapshot, access.now)
 	view.ContentVersion = access.GetContentVersion()
 	view.IsLapsed = !access.card.IsEntitled

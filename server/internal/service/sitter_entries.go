@@ -12,15 +12,16 @@ import (
 
 // CreateSitterEntry logs an entry through a link. A repeat of an id returns the stored entry.
 func (s *Service) CreateSitterEntry(ctx context.Context, access *CardAccess, input model.SitterEntryInput) (entry model.LogEntry, err error) {
-	if err := access.RequirePass(); err != nil {
+	snapshot, err := access.readSnapshot()
+	if err != nil {
 		return entry, err
 	}
 	if err := input.Validate(); err != nil {
 		return entry, err
 	}
 
-	link, snapshot := access.card.Link, access.card.Snapshot
-	if isPlainEntry(input, access.card) {
+	link := access.card.Link
+	if isPlainEntry(input, link.LiveSession, snapshot) {
 		entry, err = s.store.AppendLogEntry(ctx, *link.LiveSession, input.BuildEntry(snapshot.ListSubjects(), access.now), access.now)
 	} else {
 		entry, err = s.createSitterEntryWithLock(ctx, link, input)
@@ -41,7 +42,8 @@ func (s *Service) CreateSitterEntry(ctx context.Context, access *CardAccess, inp
 
 // RetractSitterEntry strikes through an entry that a sitter made through this link.
 func (s *Service) RetractSitterEntry(ctx context.Context, access *CardAccess, entryID uuid.UUID) (entry model.LogEntry, err error) {
-	if err := access.RequirePass(); err != nil {
+	snapshot, err := access.readSnapshot()
+	if err != nil {
 		return entry, err
 	}
 	link := access.card.Link
@@ -49,16 +51,15 @@ func (s *Service) RetractSitterEntry(ctx context.Context, access *CardAccess, en
 		return entry, err
 	}
 	entry, err = s.RetractLogEntry(ctx, link.UserID, entryID, model.AuthorSitter)
-	entry, _ = access.card.Snapshot.RedactEntry(entry)
+	entry, _ = snapshot.RedactEntry(entry)
 	return entry, err
 }
 
 // isPlainEntry reports whether input needs nothing but one row in the live
 // session. Most entries do, and take one statement without a transaction.
-func isPlainEntry(input model.SitterEntryInput, card storage.Card) bool {
-	session := card.Link.LiveSession
+func isPlainEntry(input model.SitterEntryInput, session *model.CareSession, snapshot model.CardSnapshot) bool {
 	joinsLiveSession := session != nil && (input.SessionID == nil || *input.SessionID == session.ID)
-	return joinsLiveSession && input.Type != model.EntryIncident && !input.HasDose() && input.IsCoveredBy(card.Snapshot)
+	return joinsLiveSession && input.Type != model.EntryIncident && !input.HasDose() && input.IsCoveredBy(snapshot)
 }
 
 // createSitterEntryWithLock commits an entry together with its new session, dose or mail.

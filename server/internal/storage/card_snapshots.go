@@ -18,8 +18,9 @@ type LinkSnapshot struct {
 // Card is what a link's token resolves to.
 type Card struct {
 	Link       model.ShareLink
-	Snapshot   model.CardSnapshot
 	IsEntitled bool
+	// DecodeSnapshot costs as much as the query, and an unchanged card never needs it.
+	DecodeSnapshot func() (model.CardSnapshot, error)
 }
 
 type cardSnapshotRow struct {
@@ -64,8 +65,11 @@ func (s *Store) GetCard(ctx context.Context, token string, now time.Time) (card 
 	}
 	owner := model.User{SubscriptionStatus: row.SubscriptionStatus, SubscriptionRenewsAt: row.SubscriptionRenewsAt}
 	card.IsEntitled = owner.IsEntitled(now)
-	err = s.decryptJSON(card.Link.ID, row.EncryptedSnapshot, &card.Snapshot)
-	return card, err
+	card.DecodeSnapshot = func() (snapshot model.CardSnapshot, err error) {
+		err = s.decryptJSON(card.Link.ID, row.EncryptedSnapshot, &snapshot)
+		return snapshot, err
+	}
+	return card, nil
 }
 
 // SaveSnapshots replaces the snapshots of links that this transaction has locked.
