@@ -48,6 +48,10 @@ module.exports = defineConfig([
     ignores: ['**/*.test.js'],
     rules: {
       'no-console': 'error',
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Metro bundles all of it. Import date-fns/<function>.' },
+      ],
       'no-restricted-globals': ['error', '__DEV__'],
       'no-restricted-syntax': [
         'error',

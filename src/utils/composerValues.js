@@ -1,4 +1,4 @@
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 
 import { DURATION_HOURS } from '../constants/sharing';
 import { getSelectedExpiry, suggestDurationHours } from './linkDuration';

@@ -1,4 +1,4 @@
-import { isBefore } from 'date-fns';
+import { isBefore } from 'date-fns/isBefore';
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { formatCount } from './text';

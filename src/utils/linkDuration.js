@@ -1,4 +1,7 @@
-import { addHours, addMinutes, isBefore, max } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
+import { isBefore } from 'date-fns/isBefore';
+import { max } from 'date-fns/max';
 
 import { DURATION_HOURS, RETURN_MARGIN_HOURS } from '../constants/sharing';
 import { toUtcString } from './pickedTime';

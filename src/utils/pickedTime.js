@@ -1,5 +1,9 @@
 import { TZDate, tz } from '@date-fns/tz';
-import { addDays, format, isAfter, parseISO, set } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { isAfter } from 'date-fns/isAfter';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
 
 /** Returns the instant with the calendar day of `day` and the clock time of `time` in `timeZone`. */
 function combineDayAndTime(day, time, timeZone) {

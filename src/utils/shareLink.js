@@ -1,4 +1,6 @@
-import { isAfter, isBefore, subMinutes } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
+import { isBefore } from 'date-fns/isBefore';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import { EXPIRY_REMINDER_MINUTES } from '../constants/sharing';
 import { joinNames } from './text';

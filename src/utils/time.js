@@ -1,11 +1,9 @@
 import { tz, tzName, tzOffset } from '@date-fns/tz';
-import {
-  differenceInCalendarDays,
-  differenceInMinutes,
-  format,
-  isSameYear,
-  parseISO,
-} from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 
 /**
  * An `instant` is a Date, an ISO 8601 string or a Unix time in milliseconds.

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 import { useState } from 'react';
 
 import { Button, Card, EmptyState, Header, ListRow, Notice, Screen, Text } from '../../components';

@@ -1,4 +1,6 @@
-import { addHours, isBefore, startOfHour } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { isBefore } from 'date-fns/isBefore';
+import { startOfHour } from 'date-fns/startOfHour';
 import { useWatch } from 'react-hook-form';
 
 import { Button, Notice } from '../../../components';
