@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   notice: { justifyContent: 'flex-end', borderRadius: radius.input },
   content: {
     flexGrow: 1,
-    flexBasis: '60%',
+    flexBasis: '70%',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },

@@ -5,7 +5,7 @@ import { FooterLinks } from '../about/FooterLinks';
 export function WelcomeScreen({ navigation }) {
   return (
     <Screen isCentered>
-      <Hero title="Backsoon" message={'Everything your sitter needs,\nin one link.'} />
+      <Hero title="Backsoon" message={'Everything your sitter needs, in\u00a0one\u00a0link.'} />
       <BenefitsCard />
       <Button label="Get started" onPress={() => navigation.navigate('SignUp')} />
       <Button

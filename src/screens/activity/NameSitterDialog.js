@@ -4,9 +4,18 @@ import { ActionDialog } from '../../components/ActionDialog';
 import { useUpdateCareSession } from '../../hooks/useCareSessions';
 import { SitterChips } from '../share/SitterChips';
 
+/** Suggests the sitter whose name was given at check-in, if exactly one has that name. */
+function findCheckedInSitterId({ checkInName }, sitters) {
+  const normalizeName = (name) => name.trim().toLowerCase();
+  const matches = sitters.filter(({ name }) => normalizeName(name) === normalizeName(checkInName));
+  return matches.length === 1 ? matches[0].id : null;
+}
+
 export function NameSitterDialog({ session, sitters, onClose }) {
   const { mutateAsync: updateSession } = useUpdateCareSession(session.id);
-  const [sitterId, setSitterId] = useState(session.sitterId);
+  const [sitterId, setSitterId] = useState(
+    session.sitterId ?? findCheckedInSitterId(session, sitters),
+  );
 
   async function handleConfirm() {
     await updateSession({ sitterId });

@@ -92,6 +92,7 @@ export function PhotoCard({
 }
 
 const styles = StyleSheet.create({
-  identity: { flexGrow: 1, flexBasis: 136 },
-  texts: { flex: 1 },
+  // Sized by its text, so that the button moves below a name that needs the width.
+  identity: { flexGrow: 1, flexShrink: 1 },
+  texts: { flexShrink: 1 },
 });

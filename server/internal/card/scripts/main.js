@@ -5,6 +5,7 @@ import { initializeCopyButtons } from './clipboard.js';
 import { initializeGatePage } from './gatePage.js';
 import { initializeLogForm } from './logForm.js';
 import { initializeOverlays } from './overlays.js';
+import { initializePrintButton } from './printButton.js';
 import { startSync } from './sync.js';
 import { isViewerInOtherZone } from './time.js';
 import { renderUnsentEntries } from './unsentEntries.js';
@@ -17,6 +18,7 @@ if (document.body.dataset.page === 'card') {
   initializeOverlays();
   initializeLogForm();
   initializeBackgroundForms();
+  initializePrintButton();
   renderUnsentEntries();
   startSync();
 } else {

@@ -22,10 +22,12 @@
     {{with .Outing}}{{template "outing" .}}{{end}}
     {{template "emergency-block" .Emergency}}
     {{if not .HasEnded}}
+    {{with .Sections}}
     <nav id="sections" class="wrap screen-only" aria-label="Sections">
-      {{range .Sections}}<a class="chip" href="#{{.ID}}">{{.Title}}</a>{{end}}
+      {{range .}}<a class="chip" href="#{{.ID}}">{{.Title}}</a>{{end}}
       <a class="chip" href="#entries">So far</a>
     </nav>
+    {{end}}
     {{if .CheckIn}}{{template "check-in" .}}{{end}}
     {{range .Sections}}{{template "section" .}}{{end}}
     {{template "entries" .}}
@@ -35,6 +37,7 @@
       {{if not .IsPreview}}
       <p id="copy-status" data-script-owned>This browser has no offline copy.</p>
       <div class="wrap">
+        <button class="chip needs-script" type="button" data-print>Print this card</button>
         <a class="chip" href="{{.Path}}/emergency-sheet">Save the emergency sheet</a>
         <a class="chip without-script" href="{{.Path}}/content?session={{.SessionID}}">Check for changes</a>
       </div>
