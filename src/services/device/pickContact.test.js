@@ -33,3 +33,20 @@ test.each([
 
   expect(await pickContact()).toEqual({ status: 'picked', name: 'Maya', phone });
 });
+
+describe('a contact that cannot be read', () => {
+  beforeEach(() => {
+    const readField = () => Promise.reject(new Error('Contact not found'));
+    Contact.presentPicker.mockResolvedValue({ getFullName: readField, getPhones: readField });
+  });
+
+  test('is a denial when access is limited', async () => {
+    requestPermissionsAsync.mockResolvedValue({ granted: true, accessPrivileges: 'limited' });
+
+    expect(await pickContact()).toEqual({ status: 'denied' });
+  });
+
+  test('otherwise gives a message for the parent', async () => {
+    await expect(pickContact()).rejects.toThrow('That contact couldn’t be opened.');
+  });
+});
