@@ -75,7 +75,6 @@ module.exports = {
       'android.permission.WRITE_CONTACTS',
     ],
   },
-  web: { favicon: './assets/favicon.png' },
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: isFirebaseConfigured ? [...PLUGINS, ...FIREBASE_PLUGINS] : PLUGINS,
 };

@@ -6,4 +6,8 @@ const relocatedConfig = JSON.parse(JSON.stringify(releaseConfig), (key, value) =
 );
 
 // Plugins configure native builds. This entry runs in Expo Go and in the browser.
-module.exports = { ...relocatedConfig, plugins: [] };
+module.exports = {
+  ...relocatedConfig,
+  plugins: [],
+  web: { favicon: require.resolve('../assets/favicon.png') },
+};

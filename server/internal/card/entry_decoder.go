@@ -58,9 +58,7 @@ func readEntryForm(form url.Values, linkID uuid.UUID, now time.Time) (entryBody,
 		OccurredAt: form.Get("occurredAt"),
 		SentAt:     form.Get("sentAt"),
 	}
-	// The same answers on the same version of the page are a repeated tap. An id in the form would
-	// instead swallow a different entry that is sent after going back to that page.
-	if body.ID == "" && form.Has("version") {
+	if hasDerivedID(form) {
 		body.ID = uuid.NewSHA1(linkID, []byte(form.Encode())).String()
 	}
 	if childID, medicineID, isListed := strings.Cut(form.Get("medicine"), ":"); isListed && body.Type == string(model.EntryMedication) {
@@ -74,6 +72,12 @@ func readEntryForm(form url.Values, linkID uuid.UUID, now time.Time) (entryBody,
 		body.OccurredAt = now.Add(-time.Duration(minuteCount) * time.Minute).Format(time.RFC3339Nano)
 	}
 	return body, nil
+}
+
+// hasDerivedID reports whether form is the log sheet, whose entry id comes from its answers and
+// the page's version. An id in the form would drop a different entry sent after going back.
+func hasDerivedID(form url.Values) bool {
+	return form.Get("id") == "" && form.Has("version")
 }
 
 func (b entryBody) parseInput() (model.SitterEntryInput, error) {

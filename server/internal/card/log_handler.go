@@ -4,10 +4,16 @@ import (
 	"net/http"
 	"net/url"
 	"slices"
+	"time"
+
+	"github.com/google/uuid"
 
 	"backsoon/server/internal/api"
 	"backsoon/server/internal/model"
 )
+
+// Identical posts of one log sheet that are further apart than this are separate entries.
+const repeatedPostWindow = 5 * time.Minute
 
 var (
 	errMedicineNotChosen = model.NewFieldError("medicine", "Choose the medicine.")
@@ -67,12 +73,20 @@ func (h *handlers) createEntryFromForm(request linkRequest) (model.LogEntry, err
 	if err != nil {
 		return model.LogEntry{}, err
 	}
-	if input.Type == model.EntryMedication {
-		if err := h.checkDoseForm(request, input); err != nil {
-			return model.LogEntry{}, err
+	for {
+		if input.Type == model.EntryMedication {
+			if err := h.checkDoseForm(request, input); err != nil {
+				return model.LogEntry{}, err
+			}
 		}
+		entry, err := h.service.CreateSitterEntry(request.getContext(), request.access, input)
+		if err != nil || !hasDerivedID(request.getForm()) || h.service.Now().Sub(entry.CreatedAt) < repeatedPostWindow {
+			return entry, err
+		}
+		// The id belongs to an earlier event that was logged from the same page. The next id
+		// is derived too, so that a repeated tap on this post still gives one entry.
+		input.ID = new(uuid.NewSHA1(entry.ID, nil))
 	}
-	return h.service.CreateSitterEntry(request.getContext(), request.access, input)
 }
 
 // checkDoseForm returns the form once if its dose breaks a limit that the page did not warn about.

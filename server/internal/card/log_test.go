@@ -69,6 +69,19 @@ func TestRepeatedFormPostGivesOneEntry(t *testing.T) {
 	assert.Len(t, f.listEntries(l), 1)
 }
 
+func TestSameFormPostedHoursLaterIsASecondEntry(t *testing.T) {
+	f := createFamily(t)
+	l := f.createLink(nil)
+	form := fillLogForm(l.readHTML(""), url.Values{"type": {"diaper"}})
+	l.submitLogForm(form)
+	f.server.Clock.Advance(2 * time.Hour)
+
+	l.submitLogForm(form)
+	l.submitLogForm(form)
+
+	assert.Len(t, f.listEntries(l), 2)
+}
+
 func TestDifferentEntriesFromOnePageAreBothSaved(t *testing.T) {
 	f := createFamily(t)
 	l := f.createLink(nil)
