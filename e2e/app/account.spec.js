@@ -1,12 +1,7 @@
 import { createDemoLink, seedDemoGuide } from '../../dev/seed/seedDemoFamily';
-import {
-  clickButton,
-  fillField,
-  openSetting,
-  requestResetCode,
-  waitForMailedCode,
-} from '../support/account';
+import { openSetting, requestResetCode, waitForMailedCode } from '../support/account';
 import { expect, test } from '../support/fixtures';
+import { clickButton, fillField } from '../support/interactions';
 
 const NEW_PASSWORD = 'a brand new password';
 

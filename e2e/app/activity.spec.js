@@ -1,13 +1,14 @@
-import { clickButton, fillField } from '../support/account';
 import { expect, getEntryList, logEntry, test as base, waitForScript } from '../support/card';
 import {
-  checkIn,
+  clickButton,
   confirmDialog,
   expectText,
+  fillField,
   getVisibleText,
   openTab,
   readDownload,
-} from '../support/sharing';
+} from '../support/interactions';
+import { checkIn } from '../support/sharing';
 
 const test = base.extend({
   link: async ({ createLink }, use) => use(await createLink()),

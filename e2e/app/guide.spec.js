@@ -1,7 +1,12 @@
 import { seedDemoGuide } from '../../dev/seed/seedDemoFamily';
-import { clickButton } from '../support/account';
 import { expect, test } from '../support/fixtures';
-import { fillInputs, getInput, getSectionTile } from '../support/guide';
+import {
+  clickButton,
+  fillInputs,
+  getInput,
+  getSectionTile,
+  openTab,
+} from '../support/interactions';
 
 async function listRecords(parent, path) {
   return (await parent.get(path)).items;
@@ -52,7 +57,7 @@ test('acceptance check 9: an hourly rate of "abc" blocks the save with an error'
   parent,
 }) => {
   const page = await openApp(parent);
-  await page.getByRole('tab', { name: 'Sitters' }).click();
+  await openTab(page, 'Sitters');
   await clickButton(page, 'Add a sitter');
   await fillInputs(page, { Name: 'Maya', 'Hourly rate': 'abc' });
   await clickButton(page, 'Save');

@@ -1,8 +1,13 @@
 import { nodeCipher } from '../../dev/testing/nodeCipher';
 import { sharingQueryKeys } from '../../src/hooks/sharingQueryKeys';
-import { clickButton } from '../support/account';
 import { test as base, expect } from '../support/fixtures';
-import { fillInputs, getInput, getSectionTile } from '../support/guide';
+import {
+  clickButton,
+  fillInputs,
+  getInput,
+  getSectionTile,
+  openTab,
+} from '../support/interactions';
 
 const BEDTIME_ROUTINE = 'Two books, then the gray bunny';
 
@@ -153,9 +158,8 @@ test('a start without a connection shows the links and the last entries', async 
   await parent.get(`/c/${link.token}`);
   await parent.post(`/c/${link.token}/log`, { type: 'nap', text: 'Out after one song' });
   const page = await openApp(parent);
-  const openTab = (name) => page.getByRole('tab', { name }).click();
   const entry = page.getByText('Out after one song', { exact: true }).filter({ visible: true });
-  await openTab('Activity');
+  await openTab(page, 'Activity');
   await expect(entry).toBeVisible();
   // The cache is stored at most once a second.
   for (const queryKey of [
@@ -168,9 +172,9 @@ test('a start without a connection shows the links and the last entries', async 
   await restartOffline(page, server);
 
   await expect(page.getByText(/^Offline/)).toBeVisible();
-  await openTab('Activity');
+  await openTab(page, 'Activity');
   await expect(entry).toBeVisible();
-  await openTab('Share');
+  await openTab(page, 'Share');
   await expect(page.getByRole('button', { name: /^Revoke/ })).toBeVisible();
 });
 
@@ -190,7 +194,7 @@ test('storage holds no code in plain text, and nothing after signing out', async
   expect(storage).toHaveProperty([`backsoon/${parent.user.id}/v1/outbox`]);
   expect(JSON.stringify(storage)).not.toMatch(/ALARM-7351|GATE-1942/);
 
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await clickButton(page, /^Sign out/);
   await clickButton(page, 'Discard and sign out');
   await expect.poll(() => readBrowserStorage(page)).toEqual({});

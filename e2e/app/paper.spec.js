@@ -1,6 +1,5 @@
-import { clickButton } from '../support/account';
 import { expect, test as base } from '../support/card';
-import { openTab, readDownload } from '../support/sharing';
+import { clickButton, openTab, readDownload } from '../support/interactions';
 
 const test = base.extend({
   /** The parent's app on the print screen. */

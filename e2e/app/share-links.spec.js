@@ -1,14 +1,14 @@
-import { clickButton, fillField, signUp } from '../support/account';
+import { signUp } from '../support/account';
 import { enterPin, expect, getHeading, logEntry, test } from '../support/card';
 import {
+  clickButton,
   confirmDialog,
   expectText,
+  fillField,
   getVisibleText,
-  lockLink,
   openTab,
-  pickInstant,
-  submitComposer,
-} from '../support/sharing';
+} from '../support/interactions';
+import { lockLink, pickInstant, submitComposer } from '../support/sharing';
 
 const INACTIVE_TEXT = 'This link is no longer active.';
 const HOUR_SECONDS = 3600;

@@ -1,9 +1,8 @@
-import { readFile } from 'node:fs/promises';
-
 import { createParent, TEST_PASSWORD } from '../../dev/seed/createParent';
 import { createDemoLink, seedDemoGuide } from '../../dev/seed/seedDemoFamily';
-import { clickButton, editAllergiesOffline, signUp } from '../support/account';
+import { editAllergiesOffline, signUp } from '../support/account';
 import { expect, test } from '../support/fixtures';
+import { clickButton, readDownload } from '../support/interactions';
 
 const SECTION_NAMES = ['Home', 'Contacts', 'Children', 'Pets', 'Activities', 'Health & Safety'];
 
@@ -100,10 +99,6 @@ test.describe('when the subscription lapses', () => {
     await parent.setSubscription('expired');
     const page = await openApp(parent);
 
-    const downloadPromise = page.waitForEvent('download');
-    await clickButton(page, /^Export my data/);
-
-    const download = await downloadPromise;
-    expect(await readFile(await download.path(), 'utf8')).toContain('Biscuit');
+    expect(await readDownload(page, /^Export my data/)).toContain('Biscuit');
   });
 });

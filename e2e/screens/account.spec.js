@@ -1,28 +1,22 @@
 import { createParent } from '../../dev/seed/createParent';
 import { createDemoLink, seedDemoGuide } from '../../dev/seed/seedDemoFamily';
 import {
-  clickButton,
   editAllergiesOffline,
-  fillField,
   openSetting,
   requestResetCode,
   submitCredentials,
 } from '../support/account';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, captureWithText } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-
-async function captureWhenVisible(page, expectedText, name) {
-  await expect(page.getByText(expectedText).last()).toBeVisible();
-  await captureScreen(page, `account-${name}`);
-}
+import { clickButton, fillField, openTab } from '../support/interactions';
 
 test('welcome and sign-up', async ({ openApp }) => {
   const page = await openApp();
-  await captureWhenVisible(page, 'Get started', 'welcome');
+  await captureWithText(page, 'Get started', 'account-welcome');
 
   await clickButton(page, 'Get started');
   await submitCredentials(page, { email: 'dana@', password: 'short' }, 'Create account');
-  await captureWhenVisible(page, 'A password has at least', 'sign-up-invalid');
+  await captureWithText(page, 'A password has at least', 'account-sign-up-invalid');
 });
 
 test('refused sign-in', async ({ openApp, parent }) => {
@@ -33,24 +27,24 @@ test('refused sign-in', async ({ openApp, parent }) => {
   await captureScreen(page, 'account-sign-in-refused');
 
   await clickButton(page, 'Forgot your password?');
-  await captureWhenVisible(page, 'Send code', 'forgot-password');
+  await captureWithText(page, 'Send code', 'account-forgot-password');
 });
 
 test('password reset', async ({ openApp, parent }) => {
   const page = await openApp();
   await requestResetCode(page, parent.email);
   await fillField(page, 'Code', '4821');
-  await captureWhenVisible(page, 'Save and sign in', 'reset-password');
+  await captureWithText(page, 'Save and sign in', 'account-reset-password');
 });
 
 test('Paywall', async ({ openApp, server }) => {
   const page = await openApp(await createParent(server.api, { subscriptionStatus: 'none' }));
-  await captureWhenVisible(page, /^Subscribe for/, 'paywall');
+  await captureWithText(page, /^Subscribe for/, 'account-paywall');
 
   await page.evaluate(() => (window.backsoonBillingOutcome = 'failure'));
   await clickButton(page, /^Subscribe for/);
   await clickButton(page, 'Restore');
-  await captureWhenVisible(page, /no active subscription/, 'paywall-failed');
+  await captureWithText(page, /no active subscription/, 'account-paywall-failed');
 });
 
 test('lapsed Paywall and sign-out warning', async ({ openApp, parent }) => {
@@ -61,21 +55,21 @@ test('lapsed Paywall and sign-out warning', async ({ openApp, parent }) => {
   await parent.post(`/c/${link.token}/log`, { type: 'incident', text: 'Bumped a knee' });
   await page.context().setOffline(false);
   await expect(page.getByText('1 edit not sent')).toBeVisible();
-  await captureWhenVisible(page, /Bumped a knee/, 'paywall-lapsed');
+  await captureWithText(page, /Bumped a knee/, 'account-paywall-lapsed');
 
   await clickButton(page, 'Sign out');
-  await captureWhenVisible(page, 'Lose 1 unsent edit?', 'sign-out-unsent');
+  await captureWithText(page, 'Lose 1 unsent edit?', 'account-sign-out-unsent');
 });
 
 test('Settings, online and offline', async ({ openApp, parent }) => {
   await seedDemoGuide(parent);
   const page = await openApp(parent);
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await captureWhenVisible(page, 'Subscription', 'settings');
+  await openTab(page, 'Settings');
+  await captureWithText(page, 'Subscription', 'account-settings');
 
   await page.context().setOffline(true);
   await clickButton(page, /^Export my data/);
-  await captureWhenVisible(page, 'Retry', 'settings-offline');
+  await captureWithText(page, 'Retry', 'account-settings-offline');
 });
 
 for (const [settingName, expectedText, name] of [
@@ -87,7 +81,7 @@ for (const [settingName, expectedText, name] of [
   test(settingName, async ({ openApp, parent }) => {
     const page = await openApp(parent);
     await openSetting(page, settingName);
-    await captureWhenVisible(page, expectedText, name);
+    await captureWithText(page, expectedText, `account-${name}`);
   });
 }
 
@@ -99,7 +93,7 @@ test('Change e-mail', async ({ openApp, parent }) => {
   await captureScreen(page, 'account-change-email');
 
   await clickButton(page, 'Send code');
-  await captureWhenVisible(page, 'Confirm e-mail', 'confirm-email');
+  await captureWithText(page, 'Confirm e-mail', 'account-confirm-email');
 });
 
 test('Delete account', async ({ openApp, parent }) => {
@@ -109,7 +103,7 @@ test('Delete account', async ({ openApp, parent }) => {
   await captureScreen(page, 'account-delete');
 
   await clickButton(page, 'Delete my account');
-  await captureWhenVisible(page, 'Delete forever', 'delete-confirm');
+  await captureWithText(page, 'Delete forever', 'account-delete-confirm');
 });
 
 test('conflict', async ({ openApp, parent }) => {
@@ -118,10 +112,10 @@ test('conflict', async ({ openApp, parent }) => {
   await editAllergiesOffline(page, 'Leo', 'Peanuts, sesame');
   await parent.put(`/v1/children/${leo.id}`, { ...leo, allergies: 'Peanuts, eggs' });
   await page.context().setOffline(false);
-  await captureWhenVisible(page, 'Keep mine', 'conflict');
+  await captureWithText(page, 'Keep mine', 'account-conflict');
 
   await clickButton(page, 'Decide later');
-  await captureWhenVisible(page, 'waiting for your choice', 'conflict-postponed');
+  await captureWithText(page, 'waiting for your choice', 'account-conflict-postponed');
 });
 
 test('refused edit', async ({ openApp, parent }) => {
@@ -131,5 +125,5 @@ test('refused edit', async ({ openApp, parent }) => {
   await parent.delete(`/v1/children/${leo.id}`);
   await page.context().setOffline(false);
   await clickButton(page, 'Review');
-  await captureWhenVisible(page, 'deleted on another phone', 'refused-edits');
+  await captureWithText(page, 'deleted on another phone', 'account-refused-edits');
 });

@@ -1,15 +1,8 @@
 import { logDemoEntries } from '../../dev/seed/seedDemoFamily';
-import { clickButton, fillField } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/card';
-import {
-  checkIn,
-  expectText,
-  lockLink,
-  openTab,
-  pickInstant,
-  submitComposer,
-} from '../support/sharing';
+import { clickButton, expectText, fillField, openTab } from '../support/interactions';
+import { checkIn, lockLink, pickInstant, submitComposer } from '../support/sharing';
 
 const LONG_TEXT = 'Woke up twice, asked for water and the blue rabbit, then settled. '.repeat(4);
 

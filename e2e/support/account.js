@@ -1,14 +1,5 @@
 import { expect } from '@playwright/test';
-
-/** Clicks the button named `name`. A string must match the whole name. */
-export function clickButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
-
-/** Fills the input labelled `label` on the top screen. Screens below it stay in the page. */
-export function fillField(page, label, text) {
-  return page.getByLabel(label, { exact: true }).last().fill(text);
-}
+import { clickButton, fillField, openTab } from './interactions';
 
 export async function submitCredentials(page, { email, password }, submitLabel = 'Sign in') {
   await expect(page.getByRole('button', { name: submitLabel, exact: true })).toBeVisible();
@@ -30,7 +21,7 @@ export async function requestResetCode(page, email) {
 }
 
 export async function openSetting(page, name) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name }).click();
 }
 

@@ -73,3 +73,9 @@ export function captureScreen(page, name) {
     ? saveScreenshots(page, `${outputDirectory}/${name}`)
     : checkAccessibility(page, name);
 }
+
+/** Captures the screen once `text` shows on it. */
+export async function captureWithText(page, text, name) {
+  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
+  await captureScreen(page, name);
+}
