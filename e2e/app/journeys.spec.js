@@ -1,5 +1,4 @@
 // Four people's whole uses of the product. Each test holds every step that its person needs.
-import { clickButton } from '../support/account';
 import {
   expect,
   getEntryList,
@@ -9,9 +8,16 @@ import {
   waitForOfflineCopy,
   waitForScript,
 } from '../support/card';
-import { fillInputs, getInput } from '../support/guide';
+import {
+  clickButton,
+  confirmDialog,
+  expectText,
+  fillInputs,
+  getInput,
+  openTab,
+} from '../support/interactions';
 import { setLargeText } from '../support/largeText';
-import { checkIn, confirmDialog, expectText, openTab, submitComposer } from '../support/sharing';
+import { checkIn, submitComposer } from '../support/sharing';
 
 const HOUR_SECONDS = 3600;
 
