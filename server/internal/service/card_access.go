@@ -85,3 +85,11 @@ func (a *CardAccess) readSnapshot() (model.CardSnapshot, error) {
 	}
 	return a.card.DecodeSnapshot()
 }
+
+// readSubjects is readSnapshot with only the ids and names that log entries need.
+func (a *CardAccess) readSubjects() (model.CardSnapshot, error) {
+	if err := a.RequirePass(); err != nil {
+		return model.CardSnapshot{}, err
+	}
+	return a.card.DecodeSubjects()
+}

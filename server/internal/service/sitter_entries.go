@@ -12,7 +12,7 @@ import (
 
 // CreateSitterEntry logs an entry through a link. A repeat of an id returns the stored entry.
 func (s *Service) CreateSitterEntry(ctx context.Context, access *CardAccess, input model.SitterEntryInput) (entry model.LogEntry, err error) {
-	snapshot, err := access.readSnapshot()
+	snapshot, err := access.readSubjects()
 	if err != nil {
 		return entry, err
 	}
@@ -42,7 +42,7 @@ func (s *Service) CreateSitterEntry(ctx context.Context, access *CardAccess, inp
 
 // RetractSitterEntry strikes through an entry that a sitter made through this link.
 func (s *Service) RetractSitterEntry(ctx context.Context, access *CardAccess, entryID uuid.UUID) (entry model.LogEntry, err error) {
-	snapshot, err := access.readSnapshot()
+	snapshot, err := access.readSubjects()
 	if err != nil {
 		return entry, err
 	}

@@ -19,8 +19,9 @@ type LinkSnapshot struct {
 type Card struct {
 	Link       model.ShareLink
 	IsEntitled bool
-	// DecodeSnapshot costs as much as the query, and an unchanged card never needs it.
-	DecodeSnapshot func() (model.CardSnapshot, error)
+
+	store             *Store
+	encryptedSnapshot []byte
 }
 
 type cardSnapshotRow struct {
@@ -65,11 +66,27 @@ func (s *Store) GetCard(ctx context.Context, token string, now time.Time) (card 
 	}
 	owner := model.User{SubscriptionStatus: row.SubscriptionStatus, SubscriptionRenewsAt: row.SubscriptionRenewsAt}
 	card.IsEntitled = owner.IsEntitled(now)
-	card.DecodeSnapshot = func() (snapshot model.CardSnapshot, err error) {
-		err = s.decryptJSON(card.Link.ID, row.EncryptedSnapshot, &snapshot)
-		return snapshot, err
-	}
+	card.store, card.encryptedSnapshot = s, row.EncryptedSnapshot
 	return card, nil
+}
+
+// DecodeSnapshot costs as much as the query, and an unchanged card never needs it.
+func (c Card) DecodeSnapshot() (snapshot model.CardSnapshot, err error) {
+	err = c.store.decryptJSON(c.Link.ID, c.encryptedSnapshot, &snapshot)
+	return snapshot, err
+}
+
+// DecodeSubjects is a faster DecodeSnapshot that fills only the ids and names of children and pets.
+func (c Card) DecodeSubjects() (snapshot model.CardSnapshot, err error) {
+	var subjects struct{ Children, Pets []model.Subject }
+	err = c.store.decryptJSON(c.Link.ID, c.encryptedSnapshot, &subjects)
+	for _, child := range subjects.Children {
+		snapshot.Children = append(snapshot.Children, model.SharedChild{ID: child.ID, Name: child.Name})
+	}
+	for _, pet := range subjects.Pets {
+		snapshot.Pets = append(snapshot.Pets, model.SharedPet{ID: pet.ID, Name: pet.Name})
+	}
+	return snapshot, err
 }
 
 // SaveSnapshots replaces the snapshots of links that this transaction has locked.
