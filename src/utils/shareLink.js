@@ -88,19 +88,27 @@ export function listExpiryReminders(links, guide) {
     }));
 }
 
+/** Returns the ids in `selection` that the server has not confirmed, and so have no `createdAt`. */
+export function getUnsyncedSubjectIds(selection, guide) {
+  return listSubjects(guide)
+    .filter((subject) => !subject.record.createdAt && isSubjectIncluded(subject, selection))
+    .map((subject) => subject.record.id);
+}
+
 /**
- * Returns the first child or pet that was created after an active link and is missing from it,
- * with those links, or null. Records that are not on the server yet have no `createdAt`.
+ * Returns the first synced child or pet that is missing from active links, with those links, or
+ * null. A link counts if it is older than the record, or if `deferredIdsByLinkId` lists the record.
  */
-export function findUnsharedSubject({ guide, links, answeredIds, now }) {
+export function findUnsharedSubject({ guide, links, answeredIds, deferredIdsByLinkId = {}, now }) {
   const activeLinks = links.filter((link) => isLinkActive(link, now));
+  const isNewToLink = (record, link) =>
+    isAfter(record.createdAt, link.createdAt) || deferredIdsByLinkId[link.id]?.includes(record.id);
   const candidates = listSubjects(guide)
     .filter(({ record }) => record.createdAt && !answeredIds.includes(record.id))
     .map((subject) => ({
       subject,
       links: activeLinks.filter(
-        (link) =>
-          isAfter(subject.record.createdAt, link.createdAt) && !isSubjectIncluded(subject, link),
+        (link) => isNewToLink(subject.record, link) && !isSubjectIncluded(subject, link),
       ),
     }));
   return candidates.find((candidate) => candidate.links.length > 0) ?? null;

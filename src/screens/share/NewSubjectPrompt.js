@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { CheckRow } from '../../components';
 import { ActionDialog } from '../../components/ActionDialog';
 import { useToast } from '../../context/ToastContext';
+import { useDeferredSubjects } from '../../hooks/useDeferredSubjects';
 import { useDraft } from '../../hooks/useDraft';
 import { useGuide } from '../../hooks/useGuide';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -66,6 +67,7 @@ export function NewSubjectPrompt() {
   const links = useShareLinks().data;
   const isOnline = useIsOnline();
   const timeContext = useTimeContext();
+  const { deferredIdsByLinkId } = useDeferredSubjects();
   const storedAnswers = useDraft('answeredSubjectIds');
   const [answeredIds, setAnsweredIds] = useState(storedAnswers.initialValue ?? []);
 
@@ -73,7 +75,7 @@ export function NewSubjectPrompt() {
     guide &&
     links &&
     isOnline &&
-    findUnsharedSubject({ guide, links, answeredIds, ...timeContext });
+    findUnsharedSubject({ guide, links, answeredIds, deferredIdsByLinkId, ...timeContext });
   if (!question) {
     return null;
   }

@@ -1,28 +1,31 @@
+import { createStore } from '../../utils/createStore';
 import { ignoreError } from '../../utils/ignoreError';
 
 const DOCUMENT_NAME = 'drafts';
 
 /** Unsaved form contents by name. Reads are synchronous, and every change is stored at once. */
 export async function openDraftStore(storage) {
-  const drafts = new Map(await storage.read(DOCUMENT_NAME));
+  const store = createStore(new Map(await storage.read(DOCUMENT_NAME)));
 
-  // After a failed write the draft is still in memory, and the next change stores it again.
-  const storeDrafts = () => storage.write(DOCUMENT_NAME, [...drafts]).catch(ignoreError);
+  function storeDrafts(drafts) {
+    store.setState(drafts);
+    // After a failed write the draft is still in memory, and the next change stores it again.
+    return storage.write(DOCUMENT_NAME, [...drafts]).catch(ignoreError);
+  }
 
   async function removeWhere(isMatch) {
-    const names = [...drafts.keys()].filter(isMatch);
-    if (names.length > 0) {
-      names.forEach((name) => drafts.delete(name));
-      await storeDrafts();
+    const remainingEntries = [...store.getState()].filter(([name]) => !isMatch(name));
+    if (remainingEntries.length < store.getState().size) {
+      await storeDrafts(new Map(remainingEntries));
     }
   }
 
   return {
-    get: (name) => drafts.get(name),
+    subscribe: store.subscribe,
+    get: (name) => store.getState().get(name),
     save(name, value) {
       // Copied, because a form mutates its values in place.
-      drafts.set(name, JSON.parse(JSON.stringify(value)));
-      return storeDrafts();
+      return storeDrafts(new Map(store.getState()).set(name, JSON.parse(JSON.stringify(value))));
     },
     remove: (name) => removeWhere((draftName) => draftName === name),
     removeByPrefix: (prefix) => removeWhere((draftName) => draftName.startsWith(prefix)),

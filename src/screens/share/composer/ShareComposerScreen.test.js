@@ -181,6 +181,40 @@ test('an unsent edit to an included child asks before sharing', async () => {
   expect(handlers.createShareLink).not.toHaveBeenCalled();
 });
 
+test('a child whose creation response was lost is asked about after the sync', async () => {
+  const { api, parent, services, state } = await renderSharingApp();
+  await screen.findByRole('button', { name: /^Children, / });
+  const createChild = jest.fn(() => UNAVAILABLE_RESPONSE);
+  api.handlers.createChild = createChild;
+  api.handlers.getGuide = () => UNAVAILABLE_RESPONSE;
+  api.handlers.createShareLink = async ({ body }) => {
+    // The server stores the child before the link, and the phone receives no confirmation.
+    delete api.handlers.createChild;
+    const child = await parent.post('/v1/children', createChild.mock.lastCall[0].body);
+    api.handlers.createChild = createChild;
+    const { childIds, petIds } = body;
+    const overrides = { childIds, petIds, createdAt: child.createdAt, expiresAt: null };
+    state.links = [await getExample('ShareLink', overrides)];
+    return { status: 201, body: state.links[0] };
+  };
+  await pressControl(/^Children, /);
+  await pressControl('Add a child');
+  await fillField('Name', 'Mia');
+  await pressControl('Save');
+  await waitFor(() => expect(screen.queryAllByLabelText('Allergies').length).toBe(0));
+  await pressControl('Back');
+  await pressControl('Share with a sitter');
+  await pressControl('Create link');
+  await pressControl('Share anyway');
+  await screen.findByText('Link ready');
+
+  delete api.handlers.createChild;
+  await act(async () => services.network.setIsOnline(false));
+  await act(async () => services.network.setIsOnline(true));
+
+  expect(await screen.findByText('Add Mia to your links?')).toBeOnTheScreen();
+});
+
 test('"Same as last time" names who is left out and repeats the selection', async () => {
   const { guide, getSentBody } = await openComposer((family) =>
     createLiveLink(family, { status: 'expired' }),
