@@ -67,6 +67,7 @@ export function ActivityScreen({ navigation }) {
               guide={guide}
               timeContext={timeContext}
               isOneOfSeveral={liveSessions.length > 1}
+              isStatusStale={liveQuery.isRefetchError}
             />
           ))}
           {missingQuery && <QueryState query={missingQuery} />}

@@ -59,6 +59,16 @@ test('entries are listed newest first', async () => {
   expect(titles.map((title) => title.props.children)).toEqual(['Nap · Leo', 'Meal · Leo']);
 });
 
+test('entries are marked as stale when only their poll fails', async () => {
+  const { api } = await openLiveSession({ type: 'nap' });
+  await screen.findByText('Nap · Leo');
+
+  api.handlers.listLogEntries = () => UNAVAILABLE_RESPONSE;
+
+  expect(await screen.findByText(/^Can’t get updates right now/)).toBeOnTheScreen();
+  expect(screen.getByText('Nap · Leo')).toBeOnTheScreen();
+});
+
 test('a retracted entry is struck through', async () => {
   await openLiveSession({ retractedAt: '2027-01-09T23:40:00Z' });
 

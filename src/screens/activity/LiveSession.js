@@ -8,6 +8,7 @@ import { useLogEntries } from '../../hooks/useLogEntries';
 import { describePresence, getSubjectNames } from '../../utils/careSession';
 import { getEntryTitle } from '../../utils/logEntry';
 import { joinDetails } from '../../utils/text';
+import { StaleDataNotice } from '../sync/StaleDataNotice';
 import { NoteComposer } from './NoteComposer';
 import { SessionActions } from './SessionActions';
 import { SessionHeaderCard } from './SessionHeaderCard';
@@ -24,8 +25,11 @@ function useEntryAnnouncement({ lastEntry }) {
   useAnnouncement(isFocused && isNew && `Logged: ${getEntryTitle(lastEntry)}`);
 }
 
-/** `isOneOfSeveral` adds the children's names, to tell simultaneous sessions apart. */
-export function LiveSession({ session, guide, timeContext, isOneOfSeveral }) {
+/**
+ * `isOneOfSeveral` adds the children's names, to tell simultaneous sessions apart.
+ * `isStatusStale` means that the screen already shows a stale-data notice.
+ */
+export function LiveSession({ session, guide, timeContext, isOneOfSeveral, isStatusStale }) {
   const navigation = useNavigation();
   const entriesQuery = useLogEntries(session, { isSubscribed: useIsFocused() });
   const { renderEntry, retractDialog } = useEntryRows(timeContext);
@@ -40,6 +44,7 @@ export function LiveSession({ session, guide, timeContext, isOneOfSeveral }) {
       <SessionHeaderCard session={session} guide={guide} detail={detail} timeContext={timeContext}>
         <SessionActions session={session} guide={guide} />
       </SessionHeaderCard>
+      {!isStatusStale && <StaleDataNotice query={entriesQuery} timeContext={timeContext} />}
       <QueryState query={entriesQuery} skeleton={<Skeleton rowCount={1} />}>
         {(entries) => (
           <Card variant="list">

@@ -21,6 +21,7 @@ import { useTimeContext } from '../../hooks/useTimeContext';
 import { describePresence, getArrivalTime } from '../../utils/careSession';
 import { summarizeEntries } from '../../utils/logEntry';
 import { formatInterval, formatTimestamp } from '../../utils/time';
+import { StaleDataNotice } from '../sync/StaleDataNotice';
 import { PayCard } from './PayCard';
 import { SessionActions } from './SessionActions';
 import { SessionHeaderCard } from './SessionHeaderCard';
@@ -81,6 +82,7 @@ function SessionHistory({ header, session, guide }) {
       onRefresh={entriesQuery.refetch}
       ListHeaderComponent={
         <>
+          <StaleDataNotice query={entriesQuery} timeContext={timeContext} />
           <SessionHeaderCard
             session={session}
             guide={guide}
