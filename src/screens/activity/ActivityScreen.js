@@ -17,6 +17,7 @@ import { useTimeContext } from '../../hooks/useTimeContext';
 import { StaleDataNotice } from '../sync/StaleDataNotice';
 import { LiveSession } from './LiveSession';
 import { PastSessionRow } from './PastSessionRow';
+import { UnsentNotes } from './UnsentNotes';
 
 function NextPageState({ pastQuery }) {
   if (pastQuery.isFetchNextPageError) {
@@ -60,6 +61,7 @@ export function ActivityScreen({ navigation }) {
       ListHeaderComponent={
         <>
           <StaleDataNotice query={liveQuery} timeContext={timeContext} />
+          {liveQuery.data && <UnsentNotes liveSessions={liveQuery.data.liveSessions} />}
           {liveSessions.map((session) => (
             <LiveSession
               key={session.id}

@@ -119,6 +119,19 @@ test('a failed note keeps its text', async () => {
   expect(screen.getByLabelText('Send Maya a note')).toHaveDisplayValue('Yogurt');
 });
 
+test('a note that is unsent when the session ends can be copied and discarded', async () => {
+  const { services, state } = await openLiveSession();
+  await fillField('Send Maya a note', 'Yogurt is in');
+
+  state.liveSessions = [];
+
+  await pressControl('Copy note');
+  expect(services.copyText).toHaveBeenCalledWith('Yogurt is in');
+  expect(screen.getByText('Yogurt is in')).toBeOnTheScreen();
+  await pressControl('Discard note');
+  expect(screen.queryAllByText('Yogurt is in')).toHaveLength(0);
+});
+
 test('a note of 501 characters names the limit', async () => {
   await openLiveSession();
 

@@ -4,15 +4,15 @@ import { StyleSheet, TextInput } from 'react-native';
 import { IconButton, Notice, Row, useAppTheme } from '../../components';
 import { fonts, sizes, spacing, typography } from '../../constants/theme';
 import { parentNoteTextSchema } from '../../data/sharingSchemas';
-import { useDraft } from '../../hooks/useDraft';
 import { useCreateParentNote } from '../../hooks/useLogEntries';
+import { useNoteDraft } from '../../hooks/useNoteDrafts';
 
 const BAR_PADDING = 6;
 
 /** The text is cleared only after the server has stored the note. */
 export function NoteComposer({ session }) {
   const { colors, shadow, dark } = useAppTheme();
-  const draft = useDraft(`note.${session.id}`);
+  const draft = useNoteDraft(session.id);
   const creation = useCreateParentNote(session.id);
   const [text, setText] = useState(draft.initialValue ?? '');
   const [errorMessage, setErrorMessage] = useState(null);

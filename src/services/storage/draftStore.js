@@ -22,6 +22,7 @@ export async function openDraftStore(storage) {
 
   return {
     subscribe: store.subscribe,
+    getAll: store.getState,
     get: (name) => store.getState().get(name),
     save(name, value) {
       // Copied, because a form mutates its values in place.
