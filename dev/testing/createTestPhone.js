@@ -39,7 +39,11 @@ export async function createTestPhone({ api, parent }) {
     getGuide: () => phone.outbox.getState().guide,
     getEdits: () => phone.outbox.getState().edits,
     openEditor: (resource, options = {}) =>
-      openRecordEditor({ outbox: phone.outbox, drafts: phone.drafts, createId }, resource, options),
+      openRecordEditor(
+        { outbox: phone.outbox, drafts: phone.drafts, photoFiles: phone.photoFiles, createId },
+        resource,
+        options,
+      ),
 
     /** Goes online and sends what can be sent. */
     synchronize() {

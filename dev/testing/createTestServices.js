@@ -33,6 +33,7 @@ function createTestPhotoFiles() {
   return {
     uris,
     getUri: (fileName) => uris.get(fileName),
+    exists: (fileName) => uris.has(fileName),
     add: async (fileName, uri) => void uris.set(fileName, uri),
     getUploadPart: async (fileName) => new Blob([uris.get(fileName)], { type: 'image/jpeg' }),
     remove: async (fileName) => void uris.delete(fileName),

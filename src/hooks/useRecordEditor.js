@@ -9,10 +9,10 @@ import { openRecordEditor } from '../services/recordEditor';
  * collection gets a new record from `initialValues`. `draftName` separates two forms of one record.
  */
 export function useRecordEditor(resource, recordId, { draftName, initialValues } = {}) {
-  const { outbox, drafts } = useAuthentication().account;
+  const { outbox, drafts, photoFiles } = useAuthentication().account;
   const { createId } = useServices();
   const [editor] = useState(() =>
-    openRecordEditor({ outbox, drafts, createId }, resource, {
+    openRecordEditor({ outbox, drafts, photoFiles, createId }, resource, {
       recordId,
       draftName,
       initialValues,

@@ -27,6 +27,7 @@ export function useRecordForm({ resource, recordId, guide, ...editorOptions }) {
   );
   const editor = useRecordEditor(resourceWithDefaults, recordId, editorOptions);
   const [hasRestoredDraft, setHasRestoredDraft] = useState(editor.hasRestoredDraft);
+  const [draftPhotoUri, setDraftPhotoUri] = useState(editor.getDraftPhotoUri);
   const form = useValidatedForm(resource.formSchema, editor.initialFormValues);
 
   useEffect(
@@ -38,9 +39,16 @@ export function useRecordForm({ resource, recordId, guide, ...editorOptions }) {
     [editor, form],
   );
 
+  /** Keeps the photo at `uri` in a new record's draft. A null `uri` removes it. */
+  async function setDraftPhoto(uri) {
+    await editor.setDraftPhoto(uri);
+    setDraftPhotoUri(editor.getDraftPhotoUri());
+  }
+
   function discardDraft() {
     form.reset(editor.savedFormValues);
     editor.discardDraft();
+    setDraftPhotoUri(undefined);
     setHasRestoredDraft(false);
   }
 
@@ -59,6 +67,14 @@ export function useRecordForm({ resource, recordId, guide, ...editorOptions }) {
       .catch((error) => showError(error));
   }
 
-  const { hasDraft } = editor;
-  return { form, recordId: editor.recordId, hasDraft, hasRestoredDraft, discardDraft, submit };
+  return {
+    form,
+    recordId: editor.recordId,
+    hasDraft: editor.hasDraft,
+    hasRestoredDraft,
+    draftPhotoUri,
+    setDraftPhoto,
+    discardDraft,
+    submit,
+  };
 }

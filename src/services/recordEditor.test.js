@@ -112,3 +112,42 @@ test('the draft of a new record is not restored once the record is queued', asyn
   expect(phone.getGuide().children).toMatchObject([{ name: 'Leo' }, { name: 'Ava' }]);
   expect(phone.openEditor(children).hasRestoredDraft).toBe(false);
 });
+
+describe('the photo in a new child’s draft', () => {
+  const PHOTO_URI = 'file:///picked.jpg';
+
+  beforeEach(async () => {
+    family.api.handlers.uploadChildPhoto = jest.fn();
+    await phone.openEditor(children).setDraftPhoto(PHOTO_URI);
+    await phone.restart();
+  });
+
+  test('survives a restart and is uploaded on Save', async () => {
+    const editor = phone.openEditor(children);
+    expect(editor.getDraftPhotoUri()).toBe(PHOTO_URI);
+
+    await submitForm(editor, { name: 'Mia' });
+
+    expect(family.api.handlers.uploadChildPhoto.mock.lastCall[0].params.id).toBe(editor.recordId);
+    expect(phone.photoFiles.uris.size).toBe(0);
+  });
+
+  test('is deleted with the draft', async () => {
+    await phone.openEditor(children).discardDraft();
+
+    expect(phone.photoFiles.uris.size).toBe(0);
+    expect(phone.openEditor(children).hasRestoredDraft).toBe(false);
+  });
+
+  test('is omitted when its file is missing', async () => {
+    await phone.photoFiles.removeAll();
+    const editor = phone.openEditor(children);
+    expect(editor.getDraftPhotoUri()).toBeUndefined();
+
+    await submitForm(editor, { name: 'Mia' });
+
+    const child = await family.parent.get(`/v1/children/${editor.recordId}`);
+    expect(child.name).toBe('Mia');
+    expect(family.api.handlers.uploadChildPhoto).not.toHaveBeenCalled();
+  });
+});

@@ -37,6 +37,7 @@ export function openPhotoFiles(userId) {
 
   return {
     getUri,
+    exists: (fileName) => getUri(fileName) !== null,
     add: async (fileName, uri) => localStorage.setItem(keyPrefix + fileName, uri),
     getUploadPart: async (fileName) => (await fetch(getUri(fileName))).blob(),
     remove: async (fileName) => localStorage.removeItem(keyPrefix + fileName),

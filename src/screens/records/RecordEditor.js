@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 import { Header, Screen } from '../../components';
 import { useToast } from '../../context/ToastContext';
 import { getRecordName } from '../../data/resources';
-import { useChildPhotoActions } from '../../hooks/useChildPhoto';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { closeScreen } from '../../utils/navigation';
 import { DoseStatusCard } from '../doses/DoseStatusCard';
@@ -23,19 +22,17 @@ import { SyncBadge } from './SyncBadge';
 export function RecordEditor({ guide, resource, record, preset, title, focusField }) {
   const navigation = useNavigation();
   const { showToast } = useToast();
-  const { setPhoto } = useChildPhotoActions();
-  // A new record has nowhere to upload a photo until it is saved.
-  const [unsavedPhotoUri, setUnsavedPhotoUri] = useState(null);
   const [firstGroup, ...otherGroups] = resource.groups;
   const isNew = !record;
   const existingId = resource.isSingleton ? undefined : record?.id;
-  const { form, recordId, hasDraft, hasRestoredDraft, discardDraft, submit } = useRecordForm({
+  const recordForm = useRecordForm({
     resource,
     recordId: existingId,
     guide,
     initialValues: preset,
     draftName: preset && Object.values(preset).join(),
   });
+  const { form, recordId, hasDraft, hasRestoredDraft, discardDraft, submit } = recordForm;
 
   useEffect(() => {
     if (focusField) {
@@ -56,13 +53,6 @@ export function RecordEditor({ guide, resource, record, preset, title, focusFiel
 
   const closeEditor = () => closeScreen(navigation);
 
-  async function finishSaving() {
-    if (unsavedPhotoUri) {
-      await setPhoto(recordId, unsavedPhotoUri);
-    }
-    closeEditor();
-  }
-
   return (
     <Screen
       header={
@@ -72,7 +62,7 @@ export function RecordEditor({ guide, resource, record, preset, title, focusFiel
           right={!isNew && <SyncBadge resourceKey={resource.key} recordId={existingId} />}
         />
       }
-      footer={<SubmitButton form={form} label="Save" onPress={() => submit(finishSaving)} />}
+      footer={<SubmitButton form={form} label="Save" onPress={() => submit(closeEditor)} />}
     >
       {!isNew && <RefusalNotice form={form} resourceKey={resource.key} recordId={existingId} />}
       {!isNew && <RemoteChangeNotice form={form} resource={resource} record={record} />}
@@ -83,8 +73,8 @@ export function RecordEditor({ guide, resource, record, preset, title, focusFiel
           resource={resource}
           record={record}
           guide={guide}
-          unsavedPhotoUri={unsavedPhotoUri}
-          onUnsavedPhotoChange={setUnsavedPhotoUri}
+          unsavedPhotoUri={recordForm.draftPhotoUri}
+          onUnsavedPhotoChange={recordForm.setDraftPhoto}
         />
       )}
       {record?.medicines?.length > 0 && <DoseStatusCard childId={record.id} />}

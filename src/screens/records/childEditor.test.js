@@ -119,3 +119,19 @@ test('an unreadable photo shows why', async () => {
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
+
+test('a photo picked before a restart is saved with the new child', async () => {
+  const pickPhoto = async () => ({ status: 'picked', uri: 'file:///picked.jpg' });
+  const handlers = { uploadChildPhoto: jest.fn() };
+  const { parent, restartApp } = await startNewChild({ handlers, services: { pickPhoto } });
+  await pressControl('Add photo');
+  await screen.findByRole('button', { name: 'Edit photo' });
+
+  restartApp();
+  await openSection('Children');
+  await pressControl('Add a child');
+
+  expect(await screen.findByRole('button', { name: 'Edit photo' })).toBeOnTheScreen();
+  await saveAndExpectChild(parent, { name: 'Mia' });
+  await waitFor(() => expect(handlers.uploadChildPhoto).toHaveBeenCalledTimes(1));
+});

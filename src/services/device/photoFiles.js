@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 /**
- * Photos that wait in one account's outbox, outside the cache that the system may empty. Callers
+ * Photos in one account's outbox and drafts, outside the cache that the system may empty. Callers
  * keep file names only, because iOS moves the document directory when it updates the app.
  */
 export function openPhotoFiles(userId) {
@@ -10,6 +10,7 @@ export function openPhotoFiles(userId) {
 
   return {
     getUri: (fileName) => getFile(fileName).uri,
+    exists: (fileName) => getFile(fileName).exists,
 
     async add(fileName, sourceUri) {
       try {
