@@ -166,6 +166,26 @@ test('Activity while loading and after a failure', async ({ parent, openApp }) =
   await captureScreen(page, 'sharing-activity-failed');
 });
 
+test('a note that is unsent when its session ends', async ({ parent, createLink, openApp }) => {
+  const link = await createLink();
+  const page = await openApp(parent);
+  await openTab(page, 'Activity');
+  await fillField(page, 'Send Maya a note', 'Back in ten minutes');
+  await parent.post(`/v1/sessions/${link.liveSessionId}/end`);
+  await expectText(page, 'Your note wasn’t sent');
+  await captureScreen(page, 'sharing-activity-unsent-note');
+});
+
+test('Activity when its poll fails', async ({ parent, guide, createLink, openApp }) => {
+  await logDemoEntries(parent, guide, await createLink());
+  const page = await openApp(parent);
+  await openTab(page, 'Activity');
+  await expectText(page, 'Nap · Ava');
+  await page.route('**/entries?*', (route) => route.abort());
+  await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
+  await captureScreen(page, 'sharing-activity-stale');
+});
+
 test('history and pay', async ({ parent, guide, server, createLink, openApp }) => {
   const link = await createLink();
   await logDemoEntries(parent, guide, link);
